@@ -1,0 +1,71 @@
+import { getLevelRank } from "./levels.js";
+
+/** Returns a complete FeedItem: `fields` with a default for each optional field. */
+export function createFeedItem(fields) {
+  return {
+    incidentId: fields.id,
+    body: "",
+    level: "none",
+    areas: [],
+    isNationwide: false,
+    areaLabel: null,
+    eventType: null,
+    roadNumber: null,
+    geometry: null,
+    updatedAt: fields.publishedAt,
+    validFrom: null,
+    validTo: null,
+    endedAt: null,
+    sourceUrl: null,
+    links: [],
+    translations: {},
+    ...fields,
+  };
+}
+
+export function isExpired(item, now) {
+  return item.validTo !== null && Date.parse(item.validTo) <= now;
+}
+
+export function isUpcoming(item, now) {
+  return item.validFrom !== null && Date.parse(item.validFrom) > now;
+}
+
+/** Returns whether `item` is a VMA or a coloured weather warning that is current or upcoming. */
+export function isActiveWarning(item, now) {
+  return (
+    item.level !== "none" && item.endedAt === null && !isExpired(item, now)
+  );
+}
+
+export function appliesToMunicipality(item, municipalityCode) {
+  return item.isNationwide || item.areas.includes(municipalityCode);
+}
+
+export function appliesToCounty(item, countyCode) {
+  return (
+    item.isNationwide || item.areas.some((code) => code.startsWith(countyCode))
+  );
+}
+
+/** Sort comparator: newest `updatedAt` first. */
+export function compareByUpdatedAt(first, second) {
+  return Date.parse(second.updatedAt) - Date.parse(first.updatedAt);
+}
+
+/** Sort comparator: highest level first, then newest `updatedAt`. */
+export function compareByLevel(first, second) {
+  return (
+    getLevelRank(second.level) - getLevelRank(first.level) ||
+    compareByUpdatedAt(first, second)
+  );
+}
+
+/** Returns the authority's own title and body in `language`, or else the Swedish original. */
+export function getItemText(item, language) {
+  const translation = item.translations[language];
+  return {
+    title: translation?.title || item.title,
+    body: translation?.body || item.body,
+  };
+}
