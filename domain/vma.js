@@ -46,7 +46,8 @@ function selectLatestItems(messages) {
 /**
  * Parses a response of Sveriges Radio's VMA API at `now` (epoch milliseconds).
  *
- * Returns `items` (the active VMAs), `cancellations` (`{ id, incidentId, sentAt, referencedIds }`)
+ * Returns `items` (the active VMAs), `cancellations` (`{ id, incidentId, sentAt, referencedIds }`),
+ * `cancelledItems` (VMAs that the same response cancels, not yet passed through endVmaItem)
  * and `skippedCount` (malformed records, any of which could be a warning).
  * Throws if `json` has no `alerts` array or every record in it is malformed.
  */
@@ -64,12 +65,15 @@ export function parseVmaFeed(json, now) {
   const cancellations = messages
     .filter((message) => message.item === null)
     .map(({ item, ...cancellation }) => cancellation);
-  const items = selectLatestItems(
+  const unexpiredItems = selectLatestItems(
     messages.filter((message) => message.item !== null),
-  ).filter(
-    (item) =>
-      !isExpired(item, now) &&
-      !cancellations.some((cancellation) => isCancelledBy(item, cancellation)),
-  );
-  return { items, cancellations, skippedCount };
+  ).filter((item) => !isExpired(item, now));
+  const isCancelled = (item) =>
+    cancellations.some((cancellation) => isCancelledBy(item, cancellation));
+  return {
+    items: unexpiredItems.filter((item) => !isCancelled(item)),
+    cancellations,
+    cancelledItems: unexpiredItems.filter(isCancelled),
+    skippedCount,
+  };
 }

@@ -1,0 +1,139 @@
+import { compareByUpdatedAt, isExpired } from "@vardkase/domain/feedItem.js";
+import { DAY_MS, MINUTE_MS } from "@vardkase/domain/time.js";
+import { endVmaItem, isCancelledBy } from "@vardkase/domain/vma.js";
+import { deduplicateBy } from "../shared/records.js";
+import { isFromPortal, isSameIncident } from "./portalVmas.js";
+
+const MISSING_TIMEOUT_MS = 2 * MINUTE_MS;
+// Decades of cancellations at the usual rate of about 20 a year.
+const MAX_CANCELLATION_COUNT = 1000;
+// SR lets a VMA expire after 7 days.
+const RECORD_RETENTION_MS = 7 * DAY_MS;
+
+/**
+ * What the relay knows of VMAs. `records` holds one record for each incident:
+ * - `item`: its latest revision, never in ended form
+ * - `missingMs`: for how long successful polls have lacked it, or null while it is listed
+ * - `lastListedAt`: when a feed last listed it
+ * - `alias`: `{ portalId, srId }` if the portal published it first. Phones know it as
+ *   `portalId`, which therefore replaces SR's ids, so that it notifies only once.
+ */
+export const INITIAL_INCIDENTS = { records: [], cancellations: [] };
+
+function findCancellation({ item }, cancellations) {
+  return cancellations.find((cancellation) =>
+    isCancelledBy(item, cancellation),
+  );
+}
+
+function createRecord(item, now) {
+  return { item, missingMs: null, lastListedAt: now, alias: null };
+}
+
+function isRecordOf(record, srItem) {
+  if (isFromPortal(record.item)) return isSameIncident(record.item, srItem);
+  // An Update without `incidents` has the id of the message before it as its incidentId.
+  return [record.item.incidentId, record.item.id].includes(srItem.incidentId);
+}
+
+function reviseRecord(record, srItem, now) {
+  const { item } = record;
+  if (isFromPortal(item)) {
+    return {
+      ...createRecord(srItem, now),
+      alias: { portalId: item.id, srId: srItem.id },
+    };
+  }
+  // SR's responses can step back in time between polls.
+  const isOutdated = srItem.updatedAt < item.updatedAt;
+  const { incidentId, publishedAt } = item;
+  return {
+    ...createRecord(
+      isOutdated ? item : { ...srItem, incidentId, publishedAt },
+      now,
+    ),
+    alias: record.alias,
+  };
+}
+
+function markMissing(record, elapsedMs) {
+  if (elapsedMs === null) return record;
+  const missingMs =
+    record.missingMs === null ? 0 : record.missingMs + elapsedMs;
+  return { ...record, missingMs };
+}
+
+/**
+ * Returns `incidents` updated with the result of parseVmaFeed. `elapsedMs` is the time of successful
+ * polling that this poll adds, or null if the feed was incomplete and so proves no absence.
+ */
+export function applySrFeed(incidents, feed, { now, elapsedMs }) {
+  const records = incidents.records.map((record) =>
+    markMissing(record, elapsedMs),
+  );
+  for (const item of [...feed.cancelledItems, ...feed.items]) {
+    const index = records.findIndex((record) => isRecordOf(record, item));
+    if (index === -1) records.push(createRecord(item, now));
+    else records[index] = reviseRecord(records[index], item, now);
+  }
+  return {
+    records: records.filter(
+      (record) => now - record.lastListedAt < RECORD_RETENTION_MS,
+    ),
+    cancellations: deduplicateBy(
+      [...incidents.cancellations, ...feed.cancellations],
+      "id",
+    ).slice(-MAX_CANCELLATION_COUNT),
+  };
+}
+
+/** A text that returns after its incident was over is a new warning. */
+function isRepeatedBy(record, portalItem, cancellations) {
+  if (record.alias?.portalId === portalItem.id) return true;
+  if (isFromPortal(record.item)) return false;
+  const endedAt = findCancellation(record, cancellations)?.sentAt;
+  const isNewer = portalItem.publishedAt > endedAt;
+  return (
+    portalItem.id === record.item.id ||
+    (!isNewer && isSameIncident(portalItem, record.item))
+  );
+}
+
+/** As applySrFeed, for the portal's VMAs. The portal never changes or removes an item of SR's. */
+export function applyPortalFeed(incidents, feed, { now, elapsedMs }) {
+  const { cancellations } = incidents;
+  const records = incidents.records.map((record) =>
+    isFromPortal(record.item) ? markMissing(record, elapsedMs) : record,
+  );
+  for (const item of feed.items) {
+    const ownIndex = records.findIndex(
+      (record) => isFromPortal(record.item) && record.item.id === item.id,
+    );
+    const srIndex = records.findIndex((record) =>
+      isRepeatedBy(record, item, cancellations),
+    );
+    if (ownIndex !== -1) records[ownIndex] = createRecord(item, now);
+    else if (srIndex === -1) records.push(createRecord(item, now));
+    else records[srIndex] = { ...records[srIndex], missingMs: null };
+  }
+  return { records, cancellations };
+}
+
+function getPublishedItem({ item, alias }) {
+  if (!alias) return item;
+  const id = item.id === alias.srId ? alias.portalId : item.id;
+  return { ...item, id, incidentId: alias.portalId };
+}
+
+/** Returns the active and recently ended VMAs, newest first. */
+export function selectVmaItems({ records, cancellations }, now) {
+  const items = records.flatMap((record) => {
+    const item = getPublishedItem(record);
+    const cancellation = findCancellation(record, cancellations);
+    if (cancellation) return [endVmaItem(item, cancellation)];
+    return record.missingMs >= MISSING_TIMEOUT_MS ? [] : [item];
+  });
+  return deduplicateBy(items, "id")
+    .filter((item) => !isExpired(item, now))
+    .sort(compareByUpdatedAt);
+}

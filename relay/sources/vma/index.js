@@ -1,0 +1,90 @@
+import { isExpired } from "@vardkase/domain/feedItem.js";
+import { MINUTE_MS } from "@vardkase/domain/time.js";
+import { parseVmaFeed } from "@vardkase/domain/vma.js";
+import { reuseUnchangedPayload } from "../shared/records.js";
+import {
+  applyPortalFeed,
+  applySrFeed,
+  INITIAL_INCIDENTS,
+  selectVmaItems,
+} from "./incidents.js";
+import { parsePortalVmas } from "./portalVmas.js";
+import { INITIAL_ENDPOINT_STATE, readFeed } from "./readFeed.js";
+
+const FALLBACK_DELAY_MS = MINUTE_MS;
+
+const INITIAL_STATE = {
+  incidents: INITIAL_INCIDENTS,
+  sr: INITIAL_ENDPOINT_STATE,
+  portal: INITIAL_ENDPOINT_STATE,
+  srFailingSince: null,
+};
+
+function selectItems(payload, now) {
+  return payload.items.filter((item) => !isExpired(item, now));
+}
+
+/** The `vma` dataset: Sveriges Radio's public warnings, with Krisinformation.se as the fallback. */
+export function createVmaSource({ config }) {
+  async function poll(context) {
+    const { previous, now, logger } = context;
+    const state = previous.state ?? INITIAL_STATE;
+    let { incidents } = state;
+
+    const sr = await readFeed(
+      {
+        url: config.srVmaUrl,
+        parse: (json) => parseVmaFeed(json, now),
+        state: state.sr,
+      },
+      context,
+    );
+    if (sr.feed) {
+      incidents = applySrFeed(incidents, sr.feed, {
+        now,
+        elapsedMs: sr.elapsedMs,
+      });
+    }
+
+    const srFailingSince = sr.error ? (state.srFailingSince ?? now) : null;
+    let portal = { feed: null, state: INITIAL_ENDPOINT_STATE };
+    if (sr.error && now - srFailingSince >= FALLBACK_DELAY_MS) {
+      portal = await readFeed(
+        {
+          url: `${config.krisinformationUrl}/vmas?language=sv&allCounties=true`,
+          parse: (json) => parsePortalVmas(json, logger),
+          state: state.portal,
+        },
+        context,
+      );
+    }
+    if (portal.error) logger.warn({ err: portal.error }, "VMA fallback failed");
+    if (portal.feed) {
+      incidents = applyPortalFeed(incidents, portal.feed, {
+        now,
+        elapsedMs: portal.elapsedMs,
+      });
+    }
+
+    const items = selectVmaItems(incidents, now);
+    // Until SR has answered once, an empty list would claim that there are no warnings.
+    const isKnown = !sr.error || previous.payload !== null || items.length > 0;
+    return {
+      payload: isKnown
+        ? reuseUnchangedPayload(previous.payload, { items })
+        : null,
+      state: { incidents, sr: sr.state, portal: portal.state, srFailingSince },
+      skippedCount:
+        (sr.feed?.skippedCount ?? 0) + (portal.feed?.skippedCount ?? 0),
+      error: sr.error,
+    };
+  }
+
+  return {
+    name: "vma",
+    intervalMs: config.vmaPollIntervalMs,
+    getRetryDelayMs: () => config.vmaPollIntervalMs,
+    topic: { name: "vma", selectItems },
+    poll,
+  };
+}
