@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from "node:fs";
 import { parseEnv } from "node:util";
 import pg from "pg";
+import { CHANGE_CHANNEL } from "../relay/database/store.js";
 
 const DEFAULT_DATABASE_URL =
   "postgres://vardkase:vardkase@127.0.0.1:5432/vardkase";
@@ -91,5 +92,18 @@ export async function dropDatabase(databaseUrl) {
   await queryDatabase(
     replaceDatabaseName(databaseUrl, "postgres"),
     `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
+  );
+}
+
+/** Makes the relays on `databaseUrl` poll `datasetNames`, or every dataset, without waiting for the interval. */
+export async function forcePolls(databaseUrl, datasetNames = null) {
+  await queryDatabase(
+    databaseUrl,
+    `WITH due AS (
+      UPDATE datasets SET next_poll_at = now(), claim_id = NULL
+      WHERE $1::text[] IS NULL OR name = ANY($1) RETURNING name
+    )
+    SELECT pg_notify($2, name) FROM due`,
+    [datasetNames, CHANGE_CHANNEL],
   );
 }

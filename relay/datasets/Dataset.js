@@ -1,0 +1,137 @@
+import { EventEmitter } from "node:events";
+import { SECOND_MS } from "@vardkase/domain/time.js";
+import { createWakeableTimer } from "../wakeableTimer.js";
+import { createPayloadDocument, createStateDocument } from "./documents.js";
+import { compareRecords, EMPTY_RECORD, mergeRecords } from "./record.js";
+
+const REREAD_INTERVAL_MS = SECOND_MS;
+
+function readDocument(hash, json, knownDocument, createDocument) {
+  if (hash === null) return null;
+  return json === null ? knownDocument : createDocument(json);
+}
+
+function toRecord(row, knownRecord) {
+  const { status, failureCount, polledAt, fetchedAt, changedAt } = row;
+  return {
+    status,
+    failureCount,
+    polledAt,
+    fetchedAt,
+    changedAt,
+    payload: readDocument(
+      row.payloadHash,
+      row.payloadJson,
+      knownRecord.payload,
+      createPayloadDocument,
+    ),
+    state: readDocument(
+      row.stateHash,
+      row.stateJson,
+      knownRecord.state,
+      createStateDocument,
+    ),
+  };
+}
+
+/**
+ * One dataset's record in memory, kept in step with PostgreSQL: whichever side has the newer record
+ * gives it to the other. Emits "record" when it changes, and "schedule" with the milliseconds until
+ * the next poll after each synchronization.
+ */
+export class Dataset extends EventEmitter {
+  record = EMPTY_RECORD;
+  isDatabaseAvailable = true;
+
+  #store;
+  #logger;
+  #signal;
+  #timer;
+  #storedRecord = EMPTY_RECORD;
+  #lastSynchronization = Promise.resolve();
+
+  constructor({ source, store, logger, signal }) {
+    super();
+    this.source = source;
+    this.name = source.name;
+    this.isConfigured = source.isConfigured ?? true;
+    this.#store = store;
+    this.#logger = logger;
+    this.#signal = signal;
+    this.#timer = createWakeableTimer(signal);
+  }
+
+  get status() {
+    return this.isConfigured ? this.record.status : "notConfigured";
+  }
+
+  get itemCount() {
+    const { payload } = this.record;
+    if (payload === null) return 0;
+    return (
+      this.source.countItems?.(payload.value) ?? payload.value.items.length
+    );
+  }
+
+  /** Serves `record` from now on, unless the current record is newer. */
+  publishRecord(record) {
+    const mergedRecord = mergeRecords(this.record, record);
+    if (compareRecords(mergedRecord, this.record) === 0) return;
+    this.record = mergedRecord;
+    this.emit("record");
+  }
+
+  /** Synchronizes after any synchronization in progress. Never rejects: see isDatabaseAvailable. */
+  synchronize() {
+    this.#lastSynchronization = this.#lastSynchronization
+      .then(() => this.#exchangeRecords())
+      .then(
+        () => this.#reportDatabaseAvailable(),
+        (error) => this.#reportDatabaseError(error),
+      );
+    return this.#lastSynchronization;
+  }
+
+  requestSynchronization() {
+    this.#timer.wake();
+  }
+
+  /** Synchronizes on a timer and on request, until the signal aborts. */
+  async runSynchronizationLoop() {
+    while (!this.#signal.aborted) {
+      await this.synchronize();
+      await this.#timer.sleep(REREAD_INTERVAL_MS);
+    }
+  }
+
+  async #exchangeRecords() {
+    const row = await this.#store.readRow(this.name, this.#storedRecord);
+    const storedRecord = toRecord(row, this.#storedRecord);
+    this.#storedRecord = storedRecord;
+    this.publishRecord(storedRecord);
+
+    const { record } = this;
+    if (compareRecords(record, storedRecord) > 0) {
+      // If another instance wrote first, its NOTIFY starts the next attempt.
+      const isWritten = await this.#store.writeRecord(this.name, {
+        record,
+        storedRecord,
+        revision: row.revision,
+      });
+      if (isWritten) this.#storedRecord = record;
+    }
+    this.emit("schedule", row.dueInMs);
+  }
+
+  #reportDatabaseAvailable() {
+    if (!this.isDatabaseAvailable) this.#logger.info("Database recovered");
+    this.isDatabaseAvailable = true;
+  }
+
+  #reportDatabaseError(error) {
+    if (this.isDatabaseAvailable) {
+      this.#logger.error({ reason: error.message }, "Database unavailable");
+    }
+    this.isDatabaseAvailable = false;
+  }
+}

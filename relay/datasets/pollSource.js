@@ -1,0 +1,78 @@
+import { getBackoffDelayMs } from "@vardkase/domain/backoff.js";
+import { DAY_MS, HOUR_MS } from "@vardkase/domain/time.js";
+import { createPayloadDocument, createStateDocument } from "./documents.js";
+
+/** A wrong Retry-After header must not silence a source for longer than this. */
+const MAX_RETRY_AFTER_MS = HOUR_MS;
+const MAX_RETRY_DELAY_MS = 7 * DAY_MS;
+
+function getPayloadDocument(value, previousDocument) {
+  if (value === null || value === previousDocument?.value) {
+    return previousDocument;
+  }
+  const json = JSON.stringify(value);
+  return json === previousDocument?.json
+    ? previousDocument
+    : createPayloadDocument(json, value);
+}
+
+async function runPoll(source, previous, context) {
+  try {
+    const result = await source.poll({
+      previous: {
+        payload: previous.payload?.value ?? null,
+        state: previous.state && JSON.parse(previous.state.json),
+      },
+      ...context,
+    });
+    return {
+      payload: getPayloadDocument(result.payload ?? null, previous.payload),
+      state: createStateDocument(JSON.stringify(result.state ?? null)),
+      skippedCount: result.skippedCount ?? 0,
+      error: result.error ?? null,
+    };
+  } catch (error) {
+    const { payload, state } = previous;
+    return { payload, state, skippedCount: 0, error };
+  }
+}
+
+/** Polls `source` once and returns the record that follows `previous`. Never rejects. */
+export async function pollSource(source, previous, context) {
+  const { payload, state, skippedCount, error } = await runPoll(
+    source,
+    previous,
+    context,
+  );
+  // The previous record may come from an instance whose clock is slightly ahead.
+  const polledAt = Math.max(
+    context.now,
+    previous.polledAt + 1,
+    previous.changedAt + 1,
+  );
+  const record = {
+    status: error ? "error" : "ok",
+    failureCount: error ? previous.failureCount + 1 : 0,
+    polledAt,
+    fetchedAt: error ? previous.fetchedAt : polledAt,
+    changedAt: payload === previous.payload ? previous.changedAt : polledAt,
+    payload,
+    state,
+  };
+  return { record, skippedCount, error };
+}
+
+/** Returns the time from the end of a poll, which took `durationMs`, to the start of the next. */
+export function getNextPollDelayMs(source, { record, error }, durationMs) {
+  if (!error) return Math.max(source.intervalMs - durationMs, 0);
+
+  const retryDelayMs =
+    source.getRetryDelayMs?.(record.failureCount, error) ??
+    getBackoffDelayMs(record.failureCount);
+  return Math.max(
+    // Waiting for a timeout must not slow the polls of a critical source any further.
+    Math.min(retryDelayMs, MAX_RETRY_DELAY_MS) -
+      (source.isCritical ? durationMs : 0),
+    Math.min(error.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS),
+  );
+}

@@ -1,0 +1,42 @@
+import { promisify } from "node:util";
+import zlib from "node:zlib";
+import Negotiator from "negotiator";
+
+const brotliCompress = promisify(zlib.brotliCompress);
+export const gzip = promisify(zlib.gzip);
+
+// Brotli's best quality takes about 2 s for each megabyte, and requests wait for the result.
+const MAX_BEST_QUALITY_BYTES = 100_000;
+const FAST_BROTLI_QUALITY = 9;
+
+function compressWithBrotli(body) {
+  const { constants } = zlib;
+  return brotliCompress(body, {
+    params: {
+      [constants.BROTLI_PARAM_SIZE_HINT]: body.length,
+      [constants.BROTLI_PARAM_QUALITY]:
+        body.length <= MAX_BEST_QUALITY_BYTES
+          ? constants.BROTLI_MAX_QUALITY
+          : FAST_BROTLI_QUALITY,
+    },
+  });
+}
+
+/**
+ * Returns a promise of `body` in each content encoding. The work runs on the thread pool, on one
+ * thread at a time, so that a large dataset leaves threads for DNS lookups and other datasets.
+ */
+export function compressBody(body) {
+  const gzipBody = gzip(body, { level: zlib.constants.Z_BEST_COMPRESSION });
+  return {
+    br: gzipBody.then(() => compressWithBrotli(body)),
+    gzip: gzipBody,
+    identity: Promise.resolve(body),
+  };
+}
+
+/** Returns the first of `encodings` that the request accepts, or else "identity". */
+export function selectEncoding(request, encodings) {
+  const negotiator = new Negotiator(request);
+  return negotiator.encoding(encodings, { preferred: encodings }) ?? "identity";
+}
