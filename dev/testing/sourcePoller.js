@@ -1,0 +1,38 @@
+import { createBoundaries } from "@vardkase/domain/boundaries.js";
+import boundariesFile from "@vardkase/domain/data/boundaries.json" with { type: "json" };
+import { loadSourceConfig } from "../../relay/config.js";
+import { createHttpClient } from "../../relay/httpClient.js";
+
+/**
+ * Polls the source that `createSource` makes against `stub`, without a relay or a database.
+ * `poll(now)` resolves to the source's result and passes it, through JSON, to the next poll.
+ * `timeoutMs` overrides the source's own, and `logs` collects what it logs.
+ */
+export function createSourcePoller(
+  createSource,
+  { stub, boundaries = createBoundaries(boundariesFile), timeoutMs },
+) {
+  const config = loadSourceConfig(stub.environment);
+  const source = createSource({ config, boundaries });
+  const client = createHttpClient(config);
+  const overrideTimeout = (request) => (url, options) =>
+    request(url, { ...options, ...(timeoutMs && { timeoutMs }) });
+  const httpClient = {
+    requestJson: overrideTimeout(client.requestJson),
+    requestBytes: overrideTimeout(client.requestBytes),
+  };
+  const logs = [];
+  const log = (...parameters) => logs.push(parameters);
+  const logger = { debug: log, info: log, warn: log, error: log };
+  let previous = { payload: null, state: null };
+
+  async function poll(now = Date.now()) {
+    const result = await source.poll({ previous, now, httpClient, logger });
+    const isUnchanged = result.payload === previous.payload;
+    const { payload, state } = result;
+    previous = JSON.parse(JSON.stringify({ payload, state }));
+    return { ...result, isUnchanged };
+  }
+
+  return { source, poll, logs };
+}
