@@ -1,17 +1,10 @@
 import { compareByUpdatedAt } from "@vardkase/domain/feedItem.js";
 import { MINUTE_MS } from "@vardkase/domain/time.js";
-import {
-  deduplicateBy,
-  parseRecords,
-  reuseUnchangedPayload,
-} from "../shared/records.js";
-import { requestCachedJson } from "../shared/requestCachedJson.js";
+import { reuseUnchangedPayload } from "../shared/records.js";
 import { parsePortalRecord } from "./parsePortalRecord.js";
+import { readPortalList } from "./readPortalList.js";
 
 const MAX_BYTES = 5_000_000;
-
-// The first query returns only national items, and the second may omit them.
-const QUERIES = [{ language: "sv" }, { language: "sv", allCounties: true }];
 
 function parseNewsRecord(record) {
   return parsePortalRecord(record, (identifier) => `news:${identifier}`);
@@ -19,28 +12,23 @@ function parseNewsRecord(record) {
 
 /** The `news` dataset: the current articles of Krisinformation.se. */
 export function createNewsSource({ config }) {
-  const url = `${config.krisinformationUrl}/news`;
-
   async function poll({ previous, httpClient, logger, signal }) {
-    const caches = await Promise.all(
-      QUERIES.map((searchParams, index) =>
-        requestCachedJson(httpClient, url, previous.state?.caches[index], {
-          searchParams,
-          maxBytes: MAX_BYTES,
-          signal,
-        }),
-      ),
+    const { items, skippedCount, cache } = await readPortalList(
+      `${config.krisinformationUrl}/news`,
+      {
+        parseRecord: parseNewsRecord,
+        cache: previous.state?.cache,
+        httpClient,
+        logger,
+        requestOptions: { maxBytes: MAX_BYTES, signal },
+      },
     );
-    const [national, regional] = caches.map(({ json }) =>
-      parseRecords(json, parseNewsRecord, { label: "news", logger }),
-    );
-    const items = deduplicateBy([...national.items, ...regional.items], "id");
     return {
       payload: reuseUnchangedPayload(previous.payload, {
         items: items.sort(compareByUpdatedAt),
       }),
-      state: { caches },
-      skippedCount: national.skippedCount + regional.skippedCount,
+      state: { cache },
+      skippedCount,
     };
   }
 

@@ -1,5 +1,5 @@
 import { compareByUpdatedAt, isExpired } from "@vardkase/domain/feedItem.js";
-import { DAY_MS, MINUTE_MS } from "@vardkase/domain/time.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@vardkase/domain/time.js";
 import { endVmaItem, isCancelledBy } from "@vardkase/domain/vma.js";
 import { deduplicateBy } from "../shared/records.js";
 import { isFromPortal, isSameIncident } from "./portalVmas.js";
@@ -9,6 +9,8 @@ const MISSING_TIMEOUT_MS = 2 * MINUTE_MS;
 const MAX_CANCELLATION_COUNT = 1000;
 // SR lets a VMA expire after 7 days.
 const RECORD_RETENTION_MS = 7 * DAY_MS;
+// A known text that the portal publishes this long after SR last listed it is a new warning.
+const MAX_PORTAL_DELAY_MS = 12 * HOUR_MS;
 
 /**
  * What the relay knows of VMAs. `records` holds one record for each incident:
@@ -30,8 +32,14 @@ function createRecord(item, now) {
   return { item, missingMs: null, lastListedAt: now, alias: null };
 }
 
+function isRemoved(record) {
+  return record.missingMs !== null && record.missingMs >= MISSING_TIMEOUT_MS;
+}
+
 function isRecordOf(record, srItem) {
-  if (isFromPortal(record.item)) return isSameIncident(record.item, srItem);
+  if (isFromPortal(record.item)) {
+    return !isRemoved(record) && isSameIncident(record.item, srItem);
+  }
   // An Update without `incidents` has the id of the message before it as its incidentId.
   return [record.item.incidentId, record.item.id].includes(srItem.incidentId);
 }
@@ -87,21 +95,17 @@ export function applySrFeed(incidents, feed, { now, elapsedMs }) {
   };
 }
 
-/** A text that returns after its incident was over is a new warning. */
-function isRepeatedBy(record, portalItem, cancellations) {
-  if (record.alias?.portalId === portalItem.id) return true;
+function isRepeatedBy(record, portalItem) {
   if (isFromPortal(record.item)) return false;
-  const endedAt = findCancellation(record, cancellations)?.sentAt;
-  const isNewer = portalItem.publishedAt > endedAt;
+  if (record.alias?.portalId === portalItem.id) return true;
+  const delayMs = Date.parse(portalItem.publishedAt) - record.lastListedAt;
   return (
-    portalItem.id === record.item.id ||
-    (!isNewer && isSameIncident(portalItem, record.item))
+    delayMs < MAX_PORTAL_DELAY_MS && isSameIncident(portalItem, record.item)
   );
 }
 
-/** As applySrFeed, for the portal's VMAs. The portal never changes or removes an item of SR's. */
+/** As applySrFeed, for the portal's VMAs. The portal never edits or removes an item of SR's. */
 export function applyPortalFeed(incidents, feed, { now, elapsedMs }) {
-  const { cancellations } = incidents;
   const records = incidents.records.map((record) =>
     isFromPortal(record.item) ? markMissing(record, elapsedMs) : record,
   );
@@ -109,14 +113,12 @@ export function applyPortalFeed(incidents, feed, { now, elapsedMs }) {
     const ownIndex = records.findIndex(
       (record) => isFromPortal(record.item) && record.item.id === item.id,
     );
-    const srIndex = records.findIndex((record) =>
-      isRepeatedBy(record, item, cancellations),
-    );
+    const srIndex = records.findIndex((record) => isRepeatedBy(record, item));
     if (ownIndex !== -1) records[ownIndex] = createRecord(item, now);
     else if (srIndex === -1) records.push(createRecord(item, now));
     else records[srIndex] = { ...records[srIndex], missingMs: null };
   }
-  return { records, cancellations };
+  return { ...incidents, records };
 }
 
 function getPublishedItem({ item, alias }) {
@@ -131,7 +133,7 @@ export function selectVmaItems({ records, cancellations }, now) {
     const item = getPublishedItem(record);
     const cancellation = findCancellation(record, cancellations);
     if (cancellation) return [endVmaItem(item, cancellation)];
-    return record.missingMs >= MISSING_TIMEOUT_MS ? [] : [item];
+    return isRemoved(record) ? [] : [item];
   });
   return deduplicateBy(items, "id")
     .filter((item) => !isExpired(item, now))

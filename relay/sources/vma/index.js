@@ -1,22 +1,20 @@
 import { isExpired } from "@vardkase/domain/feedItem.js";
 import { MINUTE_MS } from "@vardkase/domain/time.js";
-import { parseVmaFeed } from "@vardkase/domain/vma.js";
 import { reuseUnchangedPayload } from "../shared/records.js";
+import { INITIAL_FEED_STATE, pollPortalFeed, pollSrFeed } from "./feeds.js";
 import {
   applyPortalFeed,
   applySrFeed,
   INITIAL_INCIDENTS,
   selectVmaItems,
 } from "./incidents.js";
-import { parsePortalVmas } from "./portalVmas.js";
-import { INITIAL_ENDPOINT_STATE, readFeed } from "./readFeed.js";
 
 const FALLBACK_DELAY_MS = MINUTE_MS;
 
 const INITIAL_STATE = {
   incidents: INITIAL_INCIDENTS,
-  sr: INITIAL_ENDPOINT_STATE,
-  portal: INITIAL_ENDPOINT_STATE,
+  sr: INITIAL_FEED_STATE,
+  portal: INITIAL_FEED_STATE,
   srFailingSince: null,
 };
 
@@ -26,19 +24,14 @@ function selectItems(payload, now) {
 
 /** The `vma` dataset: Sveriges Radio's public warnings, with Krisinformation.se as the fallback. */
 export function createVmaSource({ config }) {
+  const portalUrl = `${config.krisinformationUrl}/vmas`;
+
   async function poll(context) {
     const { previous, now, logger } = context;
     const state = previous.state ?? INITIAL_STATE;
     let { incidents } = state;
 
-    const sr = await readFeed(
-      {
-        url: config.srVmaUrl,
-        parse: (json) => parseVmaFeed(json, now),
-        state: state.sr,
-      },
-      context,
-    );
+    const sr = await pollSrFeed(config.srVmaUrl, state.sr, context);
     if (sr.feed) {
       incidents = applySrFeed(incidents, sr.feed, {
         now,
@@ -47,16 +40,9 @@ export function createVmaSource({ config }) {
     }
 
     const srFailingSince = sr.error ? (state.srFailingSince ?? now) : null;
-    let portal = { feed: null, state: INITIAL_ENDPOINT_STATE };
+    let portal = { feed: null, state: INITIAL_FEED_STATE };
     if (sr.error && now - srFailingSince >= FALLBACK_DELAY_MS) {
-      portal = await readFeed(
-        {
-          url: `${config.krisinformationUrl}/vmas?language=sv&allCounties=true`,
-          parse: (json) => parsePortalVmas(json, logger),
-          state: state.portal,
-        },
-        context,
-      );
+      portal = await pollPortalFeed(portalUrl, state.portal, context);
     }
     if (portal.error) logger.warn({ err: portal.error }, "VMA fallback failed");
     if (portal.feed) {

@@ -1,22 +1,17 @@
 import { createVmaId } from "@vardkase/domain/vmaMessage.js";
 import { parsePortalRecord } from "../news/parsePortalRecord.js";
-import { parseRecords } from "../shared/records.js";
 
 const PORTAL_PUBLISHER = "krisinformation";
 
 // The portal moves the first line of SR's text to its headline and the last to a link.
 const MIN_TEXT_LENGTH_RATIO = 0.5;
 
-function parsePortalVma(record) {
+/** Maps a record of the portal's `/vmas` to a FeedItem, as parsePortalRecord does for news. */
+export function parsePortalVma(record) {
   const item = parsePortalRecord(record, createVmaId);
   return (
     item && { ...item, kind: "vma", level: "vma", publisher: PORTAL_PUBLISHER }
   );
-}
-
-/** Maps the response of the portal's `/vmas` to `{ items, skippedCount }`. */
-export function parsePortalVmas(json, logger) {
-  return parseRecords(json, parsePortalVma, { label: "portal VMA", logger });
 }
 
 export function isFromPortal(item) {

@@ -1,42 +1,38 @@
 import { HOUR_MS, SECOND_MS } from "@vardkase/domain/time.js";
+import { parseVmaFeed } from "@vardkase/domain/vma.js";
 import { SourceError } from "../../SourceError.js";
+import { readPortalList } from "../news/readPortalList.js";
 import { requestCachedJson } from "../shared/requestCachedJson.js";
+import { parsePortalVma } from "./portalVmas.js";
 
-const TIMEOUT_MS = 8 * SECOND_MS;
-const MAX_BYTES = 2_000_000;
+const REQUEST_LIMITS = { timeoutMs: 8 * SECOND_MS, maxBytes: 2_000_000 };
 const MAX_RETRY_AFTER_MS = HOUR_MS;
 
-export const INITIAL_ENDPOINT_STATE = {
+export const INITIAL_FEED_STATE = {
   cache: null,
   retryAt: null,
-  // The time of the previous poll if it succeeded.
+  // The time of the previous poll, if it succeeded.
   succeededAt: null,
 };
 
 /**
- * Requests and parses one of the two VMA feeds. Never rejects, but returns:
- * - `feed`: the result of `parse`, or null if nothing was readable
+ * Polls one feed with `readFeed`. Never rejects, but returns:
+ * - `feed`: the parsed feed, or null if nothing was readable
  * - `error`: set on any failure, including a feed with some malformed records
  * - `elapsedMs`: the time since the previous poll if both succeeded, 0 if only this one did, else null
  * - `state`: the `state` of the next call
  *
  * Retry-After is honoured here and kept from the poller, which would pause the other feed too.
  */
-export async function readFeed({ url, parse, state }, context) {
-  const { now, httpClient, signal } = context;
-  if (state.retryAt > now) {
+async function pollFeed({ url, state, now }, readFeed) {
+  if (state.retryAt !== null && state.retryAt > now) {
     const retryTime = new Date(state.retryAt).toISOString();
     const error = new SourceError(`${url} set Retry-After until ${retryTime}`);
     return { feed: null, error, elapsedMs: null, state };
   }
   try {
-    const cache = await requestCachedJson(httpClient, url, state.cache, {
-      timeoutMs: TIMEOUT_MS,
-      maxBytes: MAX_BYTES,
-      signal,
-    });
-    const feed = parse(cache.json);
-    const nextState = { ...INITIAL_ENDPOINT_STATE, cache };
+    const { cache, ...feed } = await readFeed();
+    const nextState = { ...INITIAL_FEED_STATE, cache };
     if (feed.skippedCount > 0) {
       const message = `${url} has ${feed.skippedCount} malformed records`;
       const error = new SourceError(message);
@@ -58,4 +54,32 @@ export async function readFeed({ url, parse, state }, context) {
       state: { cache: state.cache, retryAt, succeededAt: null },
     };
   }
+}
+
+/** Polls Sveriges Radio. See pollFeed for the result. */
+export function pollSrFeed(url, state, { now, httpClient, signal }) {
+  return pollFeed({ url, state, now }, async () => {
+    const cache = await requestCachedJson(httpClient, url, state.cache, {
+      ...REQUEST_LIMITS,
+      signal,
+    });
+    return { ...parseVmaFeed(cache.json, now), cache };
+  });
+}
+
+/** Polls the VMAs of Krisinformation.se. See pollFeed for the result. */
+export function pollPortalFeed(
+  url,
+  state,
+  { now, httpClient, logger, signal },
+) {
+  return pollFeed({ url, state, now }, () =>
+    readPortalList(url, {
+      parseRecord: parsePortalVma,
+      cache: state.cache,
+      httpClient,
+      logger,
+      requestOptions: { ...REQUEST_LIMITS, signal },
+    }),
+  );
 }
