@@ -8,6 +8,8 @@ import { importDirectory } from "./importDirectory.js";
 /** The port that `npm run dev` uses and the CLI expects. */
 export const DEFAULT_STUB_PORT = 4010;
 
+export { SCENARIOS } from "./controls.js";
+
 const HOST = "127.0.0.1";
 
 function sendWithEtag(request, reply, body) {
@@ -41,15 +43,18 @@ function addAuthorityRoutes(app, runtime, { getNow, getState }) {
   }
 }
 
-function addControlRoutes(app, controls) {
+function addControlRoutes(app, controls, onControl) {
   app.get("/control", () => ({ commands: Object.keys(controls) }));
   for (const [name, control] of Object.entries(controls)) {
-    app.post(`/control/${name}`, (request, reply) => {
+    app.post(`/control/${name}`, async (request, reply) => {
+      let result;
       try {
-        return { result: control(...(request.body ?? [])) ?? null };
+        result = control(...(request.body ?? [])) ?? null;
       } catch (error) {
         return reply.code(400).send({ message: error.message });
       }
+      await onControl(name);
+      return { result };
     });
   }
 }
@@ -72,11 +77,13 @@ function createEnvironment(url, authorities) {
  * Starts a server on loopback that answers as the modules in `authorities/` describe.
  * Resolves to `{ url, environment, close }` and the functions of createControls.
  * `environment` holds the variables that point a relay at it.
+ * `onControl(name)` is awaited after each successful command that arrives over HTTP.
  */
 export async function startStubServer({
   port = 0,
   scenario = "default",
   getNow = Date.now,
+  onControl = () => {},
 } = {}) {
   const authorities = await importDirectory(
     new URL("authorities/", import.meta.url),
@@ -100,7 +107,7 @@ export async function startStubServer({
   for (const runtime of runtimes.values()) {
     addAuthorityRoutes(app, runtime, { getNow, getState: controls.getState });
   }
-  addControlRoutes(app, controls);
+  addControlRoutes(app, controls, onControl);
 
   const url = await app.listen({ host: HOST, port });
   return {
