@@ -16,7 +16,7 @@ async function exportBundles() {
   if (!hasHermesCompiler) {
     console.warn(`No Hermes compiler for ${process.arch}: skipping bytecode`);
   }
-  await execa(
+  const { failed } = await execa(
     "expo",
     [
       "export",
@@ -35,8 +35,11 @@ async function exportBundles() {
       },
       preferLocal: true,
       stdio: "inherit",
+      reject: false,
     },
   );
+  // Expo has already printed the cause.
+  if (failed) process.exit(1);
 }
 
 async function readOutputJson(relativePath) {
