@@ -6,7 +6,8 @@ import { createHttpClient } from "../../relay/httpClient.js";
 /**
  * Polls the source that `createSource` makes against `stub`, without a relay or a database.
  * `poll(now)` resolves to the source's result and passes it, through JSON, to the next poll.
- * `timeoutMs` overrides the source's own, and `logs` collects what it logs.
+ * `timeoutMs` overrides the source's own. `logs` collects what it logs, and `statuses` the
+ * HTTP status of each successful request.
  */
 export function createSourcePoller(
   createSource,
@@ -15,24 +16,31 @@ export function createSourcePoller(
   const config = loadSourceConfig(stub.environment);
   const source = createSource({ config, boundaries });
   const client = createHttpClient(config);
-  const overrideTimeout = (request) => (url, options) =>
-    request(url, { ...options, ...(timeoutMs && { timeoutMs }) });
+  const statuses = [];
+  const wrapRequest = (request) => async (url, options) => {
+    const response = await request(url, {
+      ...options,
+      ...(timeoutMs && { timeoutMs }),
+    });
+    statuses.push(response.status);
+    return response;
+  };
   const httpClient = {
-    requestJson: overrideTimeout(client.requestJson),
-    requestBytes: overrideTimeout(client.requestBytes),
+    requestJson: wrapRequest(client.requestJson),
+    requestBytes: wrapRequest(client.requestBytes),
   };
   const logs = [];
   const log = (...parameters) => logs.push(parameters);
   const logger = { debug: log, info: log, warn: log, error: log };
-  let previous = { payload: null, state: null };
+  let stored = { payload: null, state: null };
 
-  async function poll(now = Date.now()) {
+  async function poll(now = Date.now(), previous = stored) {
     const result = await source.poll({ previous, now, httpClient, logger });
     const isUnchanged = result.payload === previous.payload;
     const { payload, state } = result;
-    previous = JSON.parse(JSON.stringify({ payload, state }));
+    stored = JSON.parse(JSON.stringify({ payload, state }));
     return { ...result, isUnchanged };
   }
 
-  return { source, poll, logs };
+  return { source, poll, logs, statuses };
 }

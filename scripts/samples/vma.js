@@ -23,7 +23,7 @@ export const sampleCheck = {
     const now = authority.recordings.getCaptureTime(json);
     const result = await pollSource(createVmaSource, {
       authority: authority.name,
-      state: json,
+      state: { alerts: json.alerts },
       now,
       sequence: fileName.replace(SEQUENCE_SUFFIX_PATTERN, ""),
     });

@@ -64,6 +64,16 @@ function reviseRecord(record, srItem, now) {
   };
 }
 
+function isRetained(record, now) {
+  return now - record.lastListedAt < RECORD_RETENTION_MS;
+}
+
+function mergeCancellations(first, second) {
+  return deduplicateBy([...first.cancellations, ...second.cancellations], "id")
+    .sort((a, b) => Date.parse(a.sentAt) - Date.parse(b.sentAt))
+    .slice(-MAX_CANCELLATION_COUNT);
+}
+
 function markMissing(record, elapsedMs) {
   if (elapsedMs === null) return record;
   const missingMs =
@@ -85,13 +95,8 @@ export function applySrFeed(incidents, feed, { now, elapsedMs }) {
     else records[index] = reviseRecord(records[index], item, now);
   }
   return {
-    records: records.filter(
-      (record) => now - record.lastListedAt < RECORD_RETENTION_MS,
-    ),
-    cancellations: deduplicateBy(
-      [...incidents.cancellations, ...feed.cancellations],
-      "id",
-    ).slice(-MAX_CANCELLATION_COUNT),
+    records: records.filter((record) => isRetained(record, now)),
+    cancellations: mergeCancellations(incidents, feed),
   };
 }
 
@@ -138,4 +143,31 @@ export function selectVmaItems({ records, cancellations }, now) {
   return deduplicateBy(items, "id")
     .filter((item) => !isExpired(item, now))
     .sort(compareByUpdatedAt);
+}
+
+/**
+ * Returns `newer` plus the cancellations and the ended VMAs that only `older` knows of,
+ * or null if there are none. Instances that poll separately can each miss a Cancel.
+ */
+export function mergeIncidents(newer, older, now) {
+  const cancellations = mergeCancellations(newer, older);
+  const knownCancellationIds = new Set(newer.cancellations.map(({ id }) => id));
+  const knownIncidentIds = new Set(
+    newer.records.map(({ item }) => item.incidentId),
+  );
+  const endedRecords = older.records.filter((record) => {
+    if (knownIncidentIds.has(record.item.incidentId)) return false;
+    const cancellation = findCancellation(record, cancellations);
+    return (
+      cancellation &&
+      isRetained(record, now) &&
+      !isExpired(endVmaItem(record.item, cancellation), now)
+    );
+  });
+  const isComplete =
+    endedRecords.length === 0 &&
+    cancellations.every(({ id }) => knownCancellationIds.has(id));
+  return isComplete
+    ? null
+    : { records: [...newer.records, ...endedRecords], cancellations };
 }

@@ -6,6 +6,7 @@ import {
   applyPortalFeed,
   applySrFeed,
   INITIAL_INCIDENTS,
+  mergeIncidents,
   selectVmaItems,
 } from "./incidents.js";
 
@@ -20,6 +21,20 @@ const INITIAL_STATE = {
 
 function selectItems(payload, now) {
   return payload.items.filter((item) => !isExpired(item, now));
+}
+
+function mergeStates({ newerState, olderState, now }) {
+  const incidents = mergeIncidents(
+    newerState.incidents,
+    olderState.incidents,
+    now,
+  );
+  return (
+    incidents && {
+      payload: { items: selectVmaItems(incidents, now) },
+      state: { ...newerState, incidents },
+    }
+  );
 }
 
 /** The `vma` dataset: Sveriges Radio's public warnings, with Krisinformation.se as the fallback. */
@@ -72,5 +87,6 @@ export function createVmaSource({ config }) {
     getRetryDelayMs: () => config.vmaPollIntervalMs,
     topic: { name: "vma", selectItems },
     poll,
+    mergeStates,
   };
 }
