@@ -67,12 +67,19 @@ export function createMetrics() {
     databaseQueries: createCounter(
       "relay_database_queries_total",
       "Queries sent to PostgreSQL",
+      ["dataset"],
     ),
     pushRejections: createCounter(
       "relay_push_rejections_total",
       "WebSocket connections closed or refused for a limit",
       ["reason"],
     ),
+    activePolls: new Gauge({
+      name: "relay_active_polls",
+      help: "1 while this instance polls the dataset",
+      labelNames: ["dataset"],
+      registers,
+    }),
     pushConnections: new Gauge({
       name: "relay_push_connections",
       help: "Open WebSocket connections",

@@ -24,6 +24,9 @@ export async function connectPushClient(
   const sendMessage = (message) => socket.send(JSON.stringify(message));
   const getSnapshots = (topic) =>
     messages.filter((message) => message.topic === topic);
+  /** Resolves to the first snapshot of `topic`, past or future, that satisfies `isMatch`. */
+  const waitForSnapshot = (topic, isMatch = () => true) =>
+    waitUntil(() => getSnapshots(topic).find(isMatch));
   if (topics.length > 0) sendMessage({ type: "subscribe", topics });
 
   return {
@@ -31,9 +34,12 @@ export async function connectPushClient(
     messages,
     sendMessage,
     getSnapshots,
-    /** Resolves to the first snapshot of `topic`, past or future, that satisfies `isMatch`. */
-    waitForSnapshot: (topic, isMatch = () => true) =>
-      waitUntil(() => getSnapshots(topic).find(isMatch)),
+    waitForSnapshot,
+    /** Resolves to the first snapshot that holds `message`, an Alert or a Cancel of the stub's. */
+    waitForVma: (message) =>
+      waitForSnapshot("vma", ({ items }) =>
+        items.some(({ id }) => id === `vma:${message.identifier}`),
+      ),
     /** Resolves to `{ code, reason }`. */
     waitForClose: () => waitUntil(() => closeEvent),
     close: () => socket.terminate(),

@@ -29,9 +29,10 @@ export async function startRelayProcess({
   databaseUrl,
   env,
   nodeOptions = [],
+  entryFile = RELAY_ENTRY,
 }) {
   assertLoopbackSources(env);
-  const subprocess = execaNode(RELAY_ENTRY, {
+  const subprocess = execaNode(entryFile, {
     env: { HOST: "127.0.0.1", PORT: "0", DATABASE_URL: databaseUrl, ...env },
     extendEnv: false,
     nodeOptions,
@@ -69,6 +70,18 @@ export async function startRelayProcess({
         const entry = (await getJson("/v1/status")).datasets[name];
         return entry.status === expectedStatus && entry;
       }),
+    /** Resolves to the names of all datasets once each has the status "ok". */
+    waitForAllDatasets: () =>
+      waitUntil(
+        async () => {
+          const { datasets } = await getJson("/v1/status");
+          const isReady = Object.values(datasets).every(
+            ({ status }) => status === "ok",
+          );
+          return isReady && Object.keys(datasets);
+        },
+        { timeoutMs: 90_000, intervalMs: 100 },
+      ),
     /** Sends SIGTERM and resolves to the exit code. */
     stop: () => sendSignal("SIGTERM"),
     kill: () => sendSignal("SIGKILL"),

@@ -70,8 +70,9 @@ export function createStore({
     logger.debug({ reason: error.message }, "Idle database connection closed"),
   );
 
+  /** The first of `values` is always the dataset's name. */
   function runQuery(text, values) {
-    metrics.databaseQueries.inc();
+    metrics.databaseQueries.inc({ dataset: values[0] });
     return pool.query(text, values);
   }
 

@@ -37,7 +37,7 @@ function toRecord(row, knownRecord) {
 /**
  * One dataset's record in memory, kept in step with PostgreSQL: whichever side has the newer record
  * gives it to the other. Emits "record" when it changes, and "schedule" with the milliseconds until
- * the next poll after each synchronization.
+ * the next poll after each read.
  */
 export class Dataset extends EventEmitter {
   record = EMPTY_RECORD;
@@ -75,7 +75,7 @@ export class Dataset extends EventEmitter {
 
   /** Serves `record` from now on, unless the current record is newer. */
   publishRecord(record) {
-    const mergedRecord = mergeRecords(this.record, record);
+    const mergedRecord = mergeRecords(this.source, this.record, record);
     if (compareRecords(mergedRecord, this.record) === 0) return;
     this.record = mergedRecord;
     this.emit("record");
@@ -106,6 +106,7 @@ export class Dataset extends EventEmitter {
 
   async #exchangeRecords() {
     const row = await this.#store.readRow(this.name, this.#storedRecord);
+    this.emit("schedule", row.dueInMs);
     const storedRecord = toRecord(row, this.#storedRecord);
     this.#storedRecord = storedRecord;
     this.publishRecord(storedRecord);
@@ -120,7 +121,6 @@ export class Dataset extends EventEmitter {
       });
       if (isWritten) this.#storedRecord = record;
     }
-    this.emit("schedule", row.dueInMs);
   }
 
   #reportDatabaseAvailable() {

@@ -24,3 +24,14 @@ export function createPayloadDocument(json, value = JSON.parse(json)) {
     bodies: compressBody(body),
   };
 }
+
+/** Returns the document for `value`: `previousDocument` itself if `value` is null or equal to it. */
+export function updatePayloadDocument(previousDocument, value) {
+  if (value === null || value === previousDocument?.value) {
+    return previousDocument;
+  }
+  const json = JSON.stringify(value);
+  return json === previousDocument?.json
+    ? previousDocument
+    : createPayloadDocument(json, value);
+}

@@ -1,20 +1,10 @@
 import { getBackoffDelayMs } from "@vardkase/domain/backoff.js";
 import { DAY_MS, HOUR_MS } from "@vardkase/domain/time.js";
-import { createPayloadDocument, createStateDocument } from "./documents.js";
+import { createStateDocument, updatePayloadDocument } from "./documents.js";
 
 /** A wrong Retry-After header must not silence a source for longer than this. */
 const MAX_RETRY_AFTER_MS = HOUR_MS;
 const MAX_RETRY_DELAY_MS = 7 * DAY_MS;
-
-function getPayloadDocument(value, previousDocument) {
-  if (value === null || value === previousDocument?.value) {
-    return previousDocument;
-  }
-  const json = JSON.stringify(value);
-  return json === previousDocument?.json
-    ? previousDocument
-    : createPayloadDocument(json, value);
-}
 
 async function runPoll(source, previous, context) {
   try {
@@ -26,7 +16,7 @@ async function runPoll(source, previous, context) {
       ...context,
     });
     return {
-      payload: getPayloadDocument(result.payload ?? null, previous.payload),
+      payload: updatePayloadDocument(previous.payload, result.payload ?? null),
       state: createStateDocument(JSON.stringify(result.state ?? null)),
       skippedCount: result.skippedCount ?? 0,
       error: result.error ?? null,

@@ -1,4 +1,5 @@
 import { SECOND_MS } from "@vardkase/domain/time.js";
+import { createStateDocument, updatePayloadDocument } from "./documents.js";
 
 /**
  * A record is everything known about a dataset after one poll. It is never modified.
@@ -29,17 +30,39 @@ export function compareRecords(first, second) {
   );
 }
 
+/** Lets the source add to `newer` what only `older` knows, such as a VMA's Cancel. */
+function mergeStates(source, newer, older) {
+  if (!source.mergeStates || !newer.state || !older.state) return newer;
+  if (newer.state.hash === older.state.hash) return newer;
+  const result = source.mergeStates({
+    newerState: JSON.parse(newer.state.json),
+    olderState: JSON.parse(older.state.json),
+    now: Date.now(),
+  });
+  if (!result) return newer;
+
+  const payload = updatePayloadDocument(newer.payload, result.payload);
+  return {
+    ...newer,
+    polledAt: newer.polledAt + 1,
+    changedAt: newer.changedAt + (payload === newer.payload ? 0 : 1),
+    payload,
+    state: createStateDocument(JSON.stringify(result.state)),
+  };
+}
+
 /**
  * Returns the newer record, or `second` on a tie. Phones order data by `changedAt`, so it is raised
  * where the older record, which they may hold, would otherwise outrank it.
  */
-export function mergeRecords(first, second) {
+export function mergeRecords(source, first, second) {
   const [older, newer] = [first, second].sort(compareRecords);
-  const isSamePayload = older.payload?.hash === newer.payload?.hash;
+  const merged = mergeStates(source, newer, older);
+  const isSamePayload = older.payload?.hash === merged.payload?.hash;
   const minChangedAt = older.changedAt + (isSamePayload ? 0 : 1);
-  return newer.changedAt >= minChangedAt
-    ? newer
-    : { ...newer, changedAt: minChangedAt };
+  return merged.changedAt >= minChangedAt
+    ? merged
+    : { ...merged, changedAt: minChangedAt };
 }
 
 /**

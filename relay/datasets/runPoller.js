@@ -35,12 +35,14 @@ export async function runPoller({
   /** Polls, publishes the result and returns the time at which the next poll is due. */
   async function pollAndPublish() {
     const startedAt = performance.now();
+    metrics.activePolls.inc({ dataset: name });
     const result = await pollSource(source, dataset.record, {
       now: Date.now(),
       httpClient,
       logger,
       signal,
     });
+    metrics.activePolls.dec({ dataset: name });
     const endedAt = performance.now();
     // A poll that shutdown interrupted says nothing about the source.
     if (signal.aborted && result.error) return startedAt + claimDurationMs;
@@ -100,6 +102,7 @@ export async function runPoller({
       dataset.requestSynchronization();
     } else {
       sharedDueAt = performance.now() + CLAIM_RETRY_DELAY_MS;
+      if (outcome === "taken") dataset.requestSynchronization();
     }
   }
 

@@ -7,6 +7,7 @@ import { addTopicRoutes } from "./topicRoutes.js";
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const IDLE_TIMEOUT_MS = 75 * SECOND_MS;
+const DRAIN_CHECK_INTERVAL_MS = 100;
 const MAX_BODY_BYTES = 1024;
 
 const PREFLIGHT_HEADERS = {
@@ -37,6 +38,15 @@ export function createHttpServer({
 
   app.addHook("onRequest", (request, reply, done) => {
     reply.headers(COMMON_HEADERS);
+    done();
+  });
+  app.addHook("preClose", (done) => {
+    // Node closes idle connections once, and would keep one that is busy then open after its reply.
+    const timer = setInterval(
+      () => app.server.closeIdleConnections(),
+      DRAIN_CHECK_INTERVAL_MS,
+    );
+    app.server.once("close", () => clearInterval(timer));
     done();
   });
   app.options("*", (request, reply) =>
