@@ -46,7 +46,7 @@ function forbidImports(files, targetNames) {
 }
 
 export default [
-  { ignores: ["android/", "ios/", "build/", "**/.expo/"] },
+  { ignores: ["android/", "ios/", "build/", "dev/dist/", "**/.expo/"] },
   js.configs.recommended,
   {
     languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },

@@ -69,3 +69,19 @@ export function getItemText(item, language) {
     body: translation?.body || item.body,
   };
 }
+
+/** Returns `json.items` as complete FeedItems. Throws if `json` is not a list of items. */
+export function parseFeedItems(json) {
+  const isValid =
+    Array.isArray(json?.items) &&
+    json.items.every(
+      (item) =>
+        typeof item?.id === "string" &&
+        typeof item.title === "string" &&
+        typeof item.publishedAt === "string",
+    );
+  if (!isValid) {
+    throw new Error("Expected items to be an array of FeedItems");
+  }
+  return json.items.map(createFeedItem);
+}

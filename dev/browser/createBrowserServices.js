@@ -1,0 +1,60 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createPushTransport } from "~/network/pushTransport";
+import { createFakeServices } from "../services/createFakeServices";
+
+const openFileCache = () => caches.open("vardkase-files");
+
+// localStorage is too small for the shelter register.
+const files = {
+  readText: async (name) =>
+    (await (await openFileCache()).match(`/${name}`)).text(),
+  writeText: async (name, text) =>
+    (await openFileCache()).put(`/${name}`, new Response(text)),
+  remove: async (name) => (await openFileCache()).delete(`/${name}`),
+  list: async () =>
+    (await (await openFileCache()).keys()).map(({ url }) =>
+      new URL(url).pathname.slice(1),
+    ),
+};
+
+function readLocationOptions({ location, position }) {
+  const [lat, lon] = position?.split(",").map(Number) ?? [];
+  return { condition: location, ...(position && { position: { lat, lon } }) };
+}
+
+/** The fake services, but with the browser's network and storage and the real PushTransport. */
+export function createBrowserServices(options) {
+  const services = createFakeServices({
+    languageCodes: [options.language ?? "sv"],
+    location: readLocationOptions(options),
+    notificationPermission: options.notifications,
+  });
+  const { connectivity, appState, notifications } = services;
+
+  const updateConnectivity = () => connectivity.setOnline(navigator.onLine);
+  updateConnectivity();
+  window.addEventListener("online", updateConnectivity);
+  window.addEventListener("offline", updateConnectivity);
+  document.addEventListener("visibilitychange", () =>
+    appState.setForeground(!document.hidden),
+  );
+
+  return {
+    ...services,
+    config: {
+      ...services.config,
+      relayUrl: options.relay,
+      srVmaUrl: options.sr,
+    },
+    fetch: (url, init) => fetch(url, init),
+    storage: AsyncStorage,
+    files,
+    push: createPushTransport({
+      relayUrl: options.relay,
+      WebSocket,
+      connectivity,
+      appState,
+      notifications,
+    }),
+  };
+}

@@ -1,0 +1,3 @@
+export function createFakeNotifications({ permissionState = "granted" } = {}) {
+  return { getPermissionState: async () => permissionState };
+}

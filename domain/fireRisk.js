@@ -1,0 +1,3 @@
+export function parseFireRiskPayload(json) {
+  return json;
+}

@@ -1,0 +1,3 @@
+export function parseShelterRegister(json) {
+  return json;
+}

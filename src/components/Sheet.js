@@ -1,0 +1,96 @@
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useReducedMotion } from "~/hooks/useReducedMotion";
+import { createThemedStyles, SCREEN_PADDING } from "~/theme";
+import IconButton from "./IconButton";
+import Text from "./Text";
+
+/**
+ * A modal bottom sheet, shown while it is mounted. The native modal moves the screen reader's
+ * focus in and back, and handles Android's back button. `isFlush` removes the side padding, for rows.
+ */
+export default function Sheet({
+  title,
+  subtitle,
+  leading,
+  isFlush,
+  onDismiss,
+  children,
+  testID,
+}) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const styles = useStyles();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? "none" : "fade"}
+      onRequestClose={onDismiss}
+    >
+      <View style={[styles.backdrop, { paddingTop: top }]}>
+        <Pressable
+          aria-hidden
+          accessibilityRole="button"
+          style={styles.dismissArea}
+          onPress={onDismiss}
+        />
+        <View
+          accessibilityViewIsModal
+          onAccessibilityEscape={onDismiss}
+          style={styles.sheet}
+          testID={testID}
+        >
+          <View style={styles.header}>
+            {leading}
+            <View style={styles.titles}>
+              <Text isHeading variant="title">
+                {title}
+              </Text>
+              {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+            </View>
+            <IconButton
+              icon="close"
+              label={t("common.close")}
+              color="onSurfaceVariant"
+              onPress={onDismiss}
+            />
+          </View>
+          <ScrollView
+            contentContainerStyle={[
+              !isFlush && styles.padded,
+              { paddingBottom: bottom + SCREEN_PADDING },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  dismissArea: { flexGrow: 1, minHeight: 48 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingLeft: SCREEN_PADDING,
+    paddingRight: 4,
+    paddingVertical: 12,
+  },
+  titles: { flex: 1 },
+  padded: { gap: 12, paddingHorizontal: SCREEN_PADDING },
+}));

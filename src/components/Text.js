@@ -1,0 +1,37 @@
+import { Text as NativeText } from "react-native";
+import { FONT_FAMILIES, TEXT_VARIANTS, useTheme } from "~/theme";
+
+const MUTED_VARIANTS = ["note", "secondary"];
+
+// As Android 14 does, large text grows less than small text, so that its words still fit a line.
+const MAX_SCALE_BY_VARIANT = { display: 1.3, status: 1.4, title: 1.6 };
+
+/** `variant` is a key of TEXT_VARIANTS, `weight` of FONT_FAMILIES, and `color` a theme colour's name or a colour value. */
+export default function Text({
+  variant = "body",
+  weight,
+  color,
+  isHeading,
+  style,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const defaultColor = MUTED_VARIANTS.includes(variant)
+    ? "onSurfaceVariant"
+    : "onSurface";
+
+  return (
+    <NativeText
+      accessibilityRole={isHeading ? "header" : undefined}
+      android_hyphenationFrequency="normal"
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant]}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: colors[color ?? defaultColor] ?? color },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Icon from "~/components/Icon";
+import Text from "~/components/Text";
+import { useAppStore } from "~/hooks/useAppStore";
+import { useDatasetState } from "~/hooks/useDatasetState";
+import { useNow } from "~/hooks/useNow";
+import { useUpdatedAt } from "~/hooks/useUpdatedAt";
+import { formatTime } from "~/i18n/format";
+import { createThemedStyles } from "~/theme";
+
+const ICON_BY_STATE = {
+  offline: "cloud-off-outline",
+  relay: "server-network-off",
+  source: "alert-circle-outline",
+  notConfigured: "alert-circle-outline",
+};
+
+/** The grey bar that says why the datasets `names` are not current. Renders nothing when they are. */
+export default function ConnectionBar({ names }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useNow();
+  const state = useDatasetState(names);
+  const updatedAt = useUpdatedAt(names);
+  const failedSources = useAppStore("datasets", (datasets) =>
+    names
+      .filter((name) => datasets[name].failure === state)
+      .map((name) => t(`common.source.${name}`))
+      .join(", "),
+  );
+  if (!ICON_BY_STATE[state]) return null;
+
+  const message = t(`common.connection.${state}`, {
+    context: updatedAt === null ? "noData" : undefined,
+    time: updatedAt && formatTime(updatedAt, now, t),
+    sources: failedSources,
+  });
+
+  return (
+    <View
+      accessible
+      accessibilityRole="alert"
+      aria-live="polite"
+      style={styles.bar}
+    >
+      <Icon name={ICON_BY_STATE[state]} size={20} color="onOffline" />
+      <Text variant="label" color="onOffline" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: 12,
+    backgroundColor: colors.offline,
+  },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,157 @@
+import { parseFeedItems } from "@vardkase/domain/feedItem.js";
+import { fetchDataset, parseTimestamp } from "~/network/relayClient";
+import { createDatasetCache } from "~/storage/datasetCache";
+import { EMPTY_DATASET } from "~/stores/datasets";
+import { DATASETS } from "./definitions";
+import { isOlderThanDataset } from "./freshness";
+import { mergeSnapshotItems } from "./mergeSnapshotItems";
+
+/** Moves the dataset `name` between the relay, the cache and the store. */
+export function createDatasetLoader({ services, stores }, name) {
+  const definition = DATASETS[name];
+  const cache = createDatasetCache(services, name);
+  let restorePromise = null;
+  let refreshPromise = null;
+
+  const getDataset = () => stores.datasets.getState()[name];
+  const update = (changes) =>
+    stores.datasets.getState().updateDataset(name, changes);
+  const parseText = (text) => definition.parsePayload(JSON.parse(text));
+
+  async function readCachedPayload() {
+    try {
+      return parseText(await cache.readPayloadText());
+    } catch {
+      return null;
+    }
+  }
+
+  async function restoreFromCache() {
+    const metadata = await cache.readMetadata();
+    if (metadata === null) return;
+    const payload = definition.isLarge ? null : await readCachedPayload();
+    if (definition.isLarge || payload !== null)
+      update({ ...metadata, payload });
+  }
+
+  function restore() {
+    restorePromise ??= restoreFromCache();
+    return restorePromise;
+  }
+
+  /** Reads the cached payload of a large dataset. An unreadable file is downloaded again. */
+  async function loadPayload() {
+    await restore();
+    if (getDataset().payload !== null || getDataset().receivedAt === null)
+      return;
+    const payload = await readCachedPayload();
+    // A download may have finished during the read.
+    if (getDataset().payload !== null) return;
+    if (payload !== null) {
+      update({ payload });
+    } else {
+      update(EMPTY_DATASET);
+      await refresh();
+    }
+  }
+
+  /** Stores a reply or a snapshot. `content` is `{ payload, text }`, or null if unchanged. */
+  async function acceptData({ sourceStatus, ...replyMetadata }, content) {
+    const metadata = { ...replyMetadata, receivedAt: Date.now() };
+    update({
+      ...metadata,
+      ...(content && { payload: content.payload }),
+      isConfirmed: true,
+      failure: sourceStatus === "error" ? "source" : null,
+    });
+    update({ isSaved: await cache.save(metadata, content?.text) });
+  }
+
+  function reportProgress(fraction) {
+    const progress = Math.floor(fraction * 100) / 100;
+    if (progress !== getDataset().progress) update({ progress });
+  }
+
+  async function download() {
+    const { etag } = getDataset();
+    const { metadata, text, unavailableStatus } = await fetchDataset(
+      services,
+      name,
+      {
+        etag,
+        timeoutMs: definition.timeoutMs,
+        onProgress: definition.isLarge ? reportProgress : null,
+      },
+    );
+    if (unavailableStatus) {
+      const isConfigured = unavailableStatus !== "notConfigured";
+      update({ failure: isConfigured ? "source" : "notConfigured" });
+      return;
+    }
+    // A push during the request can replace the payload that a 304 refers to.
+    const isObsolete = text === null && getDataset().etag !== etag;
+    if (isObsolete || isOlderThanDataset(metadata, getDataset())) {
+      if (getDataset().failure === "relay") update({ failure: null });
+      return;
+    }
+    await acceptData(
+      metadata,
+      text === null ? null : { payload: parseText(text), text },
+    );
+  }
+
+  async function refreshFromRelay() {
+    await restore();
+    try {
+      await download();
+    } catch {
+      update({ failure: "relay" });
+    }
+    update({ isSettled: true, progress: null });
+    refreshPromise = null;
+  }
+
+  /** Refreshes the dataset, sharing a request that is under way. Never rejects. */
+  function refresh() {
+    refreshPromise ??= refreshFromRelay();
+    return refreshPromise;
+  }
+
+  /** Applies a push snapshot. Resolves to whether the items changed; rejects if it is malformed. */
+  async function applySnapshot(snapshot) {
+    const snapshotItems = parseFeedItems(snapshot);
+    const metadata = {
+      fetchedAt: parseTimestamp(snapshot.fetchedAt),
+      changedAt: parseTimestamp(snapshot.changedAt),
+      sentAt: parseTimestamp(snapshot.sentAt),
+      sourceStatus: snapshot.sourceStatus,
+    };
+    if (metadata.changedAt === null || metadata.sentAt === null) {
+      throw new Error(
+        `Snapshot of topic "${snapshot.topic}" lacks changedAt or sentAt`,
+      );
+    }
+    await restore();
+    const dataset = getDataset();
+    if (isOlderThanDataset(metadata, dataset)) return false;
+    if (metadata.changedAt === dataset.changedAt) {
+      await acceptData({ ...metadata, etag: dataset.etag }, null);
+      return false;
+    }
+    const cachedItems = dataset.payload?.items ?? [];
+    const items = mergeSnapshotItems(
+      snapshot.topic,
+      cachedItems,
+      snapshotItems,
+    );
+    const payload = { ...dataset.payload, items };
+    // The merged payload is not one that the relay has served, so it has no ETag.
+    await acceptData(
+      { ...metadata, etag: null },
+      { payload, text: JSON.stringify(payload) },
+    );
+    return true;
+  }
+
+  return { restore, loadPayload, refresh, applySnapshot };
+}

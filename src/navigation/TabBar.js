@@ -1,0 +1,83 @@
+import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import Icon from "~/components/Icon";
+import Text from "~/components/Text";
+import { createThemedStyles, FONT_FAMILIES } from "~/theme";
+
+export default function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
+
+  function renderTab(route, index) {
+    const { title, icon } = descriptors[route.key].options;
+    const isSelected = index === state.index;
+    const color = isSelected ? "primary" : "onSurfaceVariant";
+
+    function selectTab() {
+      navigation.emit({ type: "tabPress", target: route.key });
+      if (!isSelected) navigation.navigate(route.name);
+    }
+
+    return (
+      <TouchableRipple
+        key={route.key}
+        accessibilityRole="tab"
+        aria-selected={isSelected}
+        // Five labels cannot grow much. iOS shows this enlarged on a long press instead.
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={title}
+        borderless
+        style={styles.tab}
+        onPress={selectTab}
+      >
+        <>
+          <View style={[styles.pill, isSelected && styles.selectedPill]}>
+            <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+          </View>
+          <Text
+            color={color}
+            maxFontSizeMultiplier={1.1}
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {title}
+          </Text>
+        </>
+      </TouchableRipple>
+    );
+  }
+
+  return (
+    <View
+      accessibilityRole="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      {state.routes.map(renderTab)}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: "row",
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    flexGrow: 1,
+    alignItems: "center",
+    gap: 2,
+    paddingVertical: 8,
+    borderRadius: 16,
+  },
+  pill: {
+    width: 54,
+    height: 30,
+    borderRadius: 15,
+    overflow: "hidden",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  selectedPill: { backgroundColor: colors.primaryContainer },
+  label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 11, lineHeight: 16 },
+}));

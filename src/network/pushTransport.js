@@ -1,0 +1,8 @@
+export function createPushTransport({ notifications }) {
+  return {
+    subscribe() {},
+    unsubscribe() {},
+    onMessage: () => () => {},
+    getPermissionState: () => notifications.getPermissionState(),
+  };
+}

@@ -1,0 +1,14 @@
+import * as SplashScreen from "expo-splash-screen";
+import * as SystemUI from "expo-system-ui";
+import { Appearance } from "react-native";
+
+// The splash screen stays until the stored theme is known, so a dark start has no light frame.
+SplashScreen.preventAutoHideAsync();
+
+export const appearance = {
+  /** Applies `theme` ("system", "light" or "dark") to native views such as the keyboard. */
+  setTheme: (theme) =>
+    Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
+  setBackgroundColor: (color) => SystemUI.setBackgroundColorAsync(color),
+  hideSplashScreen: () => SplashScreen.hide(),
+};

@@ -1,0 +1,5 @@
+import { getLocales } from "expo-localization";
+
+export const locale = {
+  getLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
+};

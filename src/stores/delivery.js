@@ -1,0 +1,5 @@
+import { createStore } from "zustand";
+
+export function createDeliveryStore() {
+  return createStore(() => ({ permissionState: null }));
+}

@@ -1,0 +1,10 @@
+import { createStore } from "zustand";
+
+export function createDeviceStore(services) {
+  return createStore(() => ({
+    isOnline: true,
+    isForeground: false,
+    languageCodes: services.locale.getLanguageCodes(),
+    hasSaveError: false,
+  }));
+}
