@@ -11,7 +11,12 @@ import { parseRichText, selectHttpLinks } from "../shared/richText.js";
 import { resolvePortalAreas } from "./portalAreas.js";
 
 const PORTAL_URL = "https://www.krisinformation.se/";
-const OPTIONAL_TEXT_SCHEMA = { type: ["string", "null"] };
+// The time to parse deeply nested HTML grows with the square of its length.
+const MAX_TEXT_LENGTH = 100_000;
+const OPTIONAL_TEXT_SCHEMA = {
+  type: ["string", "null"],
+  maxLength: MAX_TEXT_LENGTH,
+};
 const OPTIONAL_LIST_SCHEMA = { type: ["array", "null"] };
 
 const assertRecord = compileAssertion({
@@ -19,7 +24,7 @@ const assertRecord = compileAssertion({
   required: ["identifier", "headline", "published"],
   properties: {
     identifier: { anyOf: [TEXT_SCHEMA, { type: "integer" }] },
-    headline: TEXT_SCHEMA,
+    headline: { ...TEXT_SCHEMA, maxLength: MAX_TEXT_LENGTH },
     published: TIMESTAMP_SCHEMA,
     preamble: OPTIONAL_TEXT_SCHEMA,
     bodytext: OPTIONAL_TEXT_SCHEMA,

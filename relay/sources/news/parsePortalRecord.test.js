@@ -102,6 +102,11 @@ describe("fields", () => {
     assert.equal(parseFields({ IsTest: true }), null);
   });
 
+  it("refuses a text of over 100,000 characters", () => {
+    const mobileBody = "<div>".repeat(20_001);
+    assert.throws(() => parseFields({ mobileBody }), /more than 100000/);
+  });
+
   it("names the field of a malformed record", () => {
     assert.throws(
       () => parseFields({ published: "i går" }),

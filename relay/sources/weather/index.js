@@ -2,6 +2,7 @@ import { isActiveWarning } from "@vardkase/domain/feedItem.js";
 import { MINUTE_MS } from "@vardkase/domain/time.js";
 import { SourceError } from "../../SourceError.js";
 import { deduplicateBy, reuseUnchangedPayload } from "../shared/records.js";
+import { cacheIntersections } from "./cacheIntersections.js";
 import { parseWarnings } from "./parseWarnings.js";
 
 /** Messages and warnings at sea are listed, but notify nobody. */
@@ -14,6 +15,13 @@ function selectItems(payload, now) {
 /** The `weather` dataset: SMHI's current and upcoming warnings and messages. */
 export function createWeatherSource({ config, boundaries }) {
   const { boundarySource } = boundaries;
+  let intersectionCache = new Map();
+
+  function parseResponse(json, logger) {
+    const cached = cacheIntersections(boundaries, intersectionCache);
+    intersectionCache = cached.cache;
+    return parseWarnings(json, { boundaries: cached.boundaries, logger });
+  }
 
   async function poll({ previous, httpClient, logger, signal }) {
     // The stored `areas` are outdated once the relay runs on other boundaries.
@@ -27,7 +35,7 @@ export function createWeatherSource({ config, boundaries }) {
     );
     if (isNotModified) return { ...previous, skippedCount: 0 };
 
-    const { items, skippedCount } = parseWarnings(json, { boundaries, logger });
+    const { items, skippedCount } = parseResponse(json, logger);
     const isComplete = skippedCount === 0;
     // A malformed record could be any known warning, so none is removed.
     const retainedItems = isComplete ? [] : (previous.payload?.items ?? []);

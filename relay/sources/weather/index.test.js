@@ -61,6 +61,22 @@ describe("the weather source", () => {
     assert.equal(payload.items.length, 1);
   });
 
+  it("intersects only the areas that changed since the previous poll", async (t) => {
+    const findIntersectingCodes = t.mock.fn((geometry, codes) => [codes[0]]);
+    const boundaries = { boundarySource: "official", findIntersectingCodes };
+    poller = createSourcePoller(createWeatherSource, { stub, boundaries });
+    await pollWarnings({ id: 1 });
+    const { payload } = await pollWarnings(
+      { id: 1, level: "red" },
+      { id: 2, areaIds: [9] },
+    );
+    assert.deepEqual(
+      payload.items.map((item) => item.areas),
+      [["2260"], ["0980"]],
+    );
+    assert.equal(findIntersectingCodes.mock.callCount(), 2);
+  });
+
   it("holds only current and upcoming coloured warnings on land in its topic", async () => {
     const { payload } = await pollWarnings(
       { id: 1, level: "yellow", pushNotice: false },
