@@ -1,29 +1,15 @@
 import assert from "node:assert/strict";
-import { beforeEach, describe, it } from "node:test";
+import { describe, it } from "node:test";
 import {
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
   SECOND_MS,
 } from "@vardkase/domain/time.js";
-import { createSourcePoller } from "../../../dev/testing/sourcePoller.js";
-import { useStubServer } from "../../../dev/testing/useStubServer.js";
-import { createVmaSource } from "./index.js";
+import { useVmaPoller } from "../../../dev/testing/useVmaPoller.js";
 
 describe("the vma source", () => {
-  let now;
-  let poller;
-  const stub = useStubServer({ getNow: () => now ?? 0 });
-
-  beforeEach(() => {
-    now = Date.parse("2027-02-01T12:00:00Z");
-    poller = createSourcePoller(createVmaSource, { stub });
-  });
-
-  function pollAfter(delayMs = 10 * SECOND_MS) {
-    now += delayMs;
-    return poller.poll(now);
-  }
+  const { stub, clock, pollAfter, getSource } = useVmaPoller();
 
   async function pollLevelsAfter(delayMs) {
     const { payload } = await pollAfter(delayMs);
@@ -65,7 +51,7 @@ describe("the vma source", () => {
   });
 
   it("retries at its usual interval", () => {
-    assert.equal(poller.source.getRetryDelayMs(9), 10 * SECOND_MS);
+    assert.equal(getSource().getRetryDelayMs(9), 10 * SECOND_MS);
   });
 
   it("holds active and ended VMAs in its topic until they expire", async () => {
@@ -73,9 +59,9 @@ describe("the vma source", () => {
     stub.endVma();
     stub.issueVma();
     const { payload } = await pollAfter();
-    const { selectItems } = poller.source.topic;
-    assert.equal(selectItems(payload, now).length, 2);
-    assert.equal(selectItems(payload, now + 12 * HOUR_MS).length, 1);
+    const { selectItems } = getSource().topic;
+    assert.equal(selectItems(payload, clock.now).length, 2);
+    assert.equal(selectItems(payload, clock.now + 12 * HOUR_MS).length, 1);
   });
 
   describe("on an Update", () => {

@@ -1,27 +1,13 @@
 import assert from "node:assert/strict";
 import { beforeEach, describe, it } from "node:test";
-import { DAY_MS, MINUTE_MS, SECOND_MS } from "@vardkase/domain/time.js";
+import { DAY_MS, MINUTE_MS } from "@vardkase/domain/time.js";
 import { createPortalRecord } from "../../../dev/stub/data/newsArticles.js";
-import { createSourcePoller } from "../../../dev/testing/sourcePoller.js";
-import { useStubServer } from "../../../dev/testing/useStubServer.js";
-import { createVmaSource } from "./index.js";
+import { useVmaPoller } from "../../../dev/testing/useVmaPoller.js";
 
 const TEXT = "Det brinner i hamnen. Gå inomhus och stäng dörrar och fönster.";
 
 describe("the VMA fallback to Krisinformation.se", () => {
-  let now;
-  let poller;
-  const stub = useStubServer({ getNow: () => now ?? 0 });
-
-  beforeEach(() => {
-    now = Date.parse("2027-02-01T12:00:00Z");
-    poller = createSourcePoller(createVmaSource, { stub });
-  });
-
-  function pollAfter(delayMs = 10 * SECOND_MS) {
-    now += delayMs;
-    return poller.poll(now);
-  }
+  const { stub, clock, pollAfter } = useVmaPoller();
 
   async function pollItemsAfter(delayMs) {
     return (await pollAfter(delayMs)).payload.items;
@@ -32,12 +18,12 @@ describe("the VMA fallback to Krisinformation.se", () => {
     await pollAfter();
     stub.setFault("sr", fault);
     await pollAfter();
-    now += MINUTE_MS;
+    clock.now += MINUTE_MS;
   }
 
   function setPortalVma(fields) {
     const record = createPortalRecord({
-      publishedAt: now,
+      publishedAt: clock.now,
       headline: "Viktigt meddelande till allmänheten",
       paragraphs: [TEXT],
       areas: [["Municipality", "Sundsvalls kommun"]],
@@ -186,7 +172,7 @@ describe("the VMA fallback to Krisinformation.se", () => {
     it("publishes the same text as a new warning a day after the Cancel", async () => {
       stub.endVma();
       await startSrOutage();
-      now += DAY_MS;
+      clock.now += DAY_MS;
       setPortalVma();
       assert.equal((await pollItemsAfter())[0].level, "vma");
     });
