@@ -6,6 +6,7 @@ import {
   createVma,
   createWeatherWarning,
 } from "../../../dev/testing/fixtures";
+import { getAllInListOrder } from "../../../dev/testing/getAllInListOrder";
 import {
   openTab,
   pressControl,
@@ -38,7 +39,7 @@ test("acceptance check 2: a new public warning tops the open Feed within 60 s, w
   services.relay.setItems("vma", [createVma()]);
   await advanceTime(MINUTE_MS);
 
-  const firstCard = within(screen.getAllByTestId("item-card")[0]);
+  const firstCard = within(getAllInListOrder("item-card")[0]);
   expect(
     firstCard.getByText("Viktigt meddelande till allmänheten"),
   ).toBeVisible();
