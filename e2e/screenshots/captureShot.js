@@ -1,0 +1,91 @@
+import { openApp } from "../support/browser.js";
+
+const SETTLE_MS = 600;
+
+/** What a request to the relay meets under each value of a shot's `network`. */
+const NETWORK_CONDITIONS = {
+  stalled: () => {},
+  unreachable: (route) => route.abort(),
+};
+
+function createControls(page) {
+  const translate = (key, values) =>
+    page.evaluate(
+      (parameters) => window.vardkase.i18n.t(...parameters),
+      [key, values],
+    );
+  const press = async (key, role = "button") =>
+    page
+      .getByRole(role, { name: await translate(key) })
+      .last()
+      .click();
+
+  return {
+    page,
+    translate,
+    press,
+    openTab: (name) => press(`common.tab.${name}`, "tab"),
+    waitForDataset: (name) =>
+      page.waitForFunction(
+        (datasetName) =>
+          window.vardkase.stores.datasets.getState()[datasetName].isSettled,
+        name,
+      ),
+    goOffline: () => page.context().setOffline(true),
+    scrollToEnd: () =>
+      page.evaluate(() =>
+        document.querySelectorAll("div").forEach((element) => {
+          if (getComputedStyle(element).overflowY === "auto")
+            element.scrollTop = element.scrollHeight;
+        }),
+      ),
+  };
+}
+
+/**
+ * Captures one shot: `{ name, scenario, settings, options, network, networkDatasets, show }`.
+ * `settings` and `options` go to openApp. `network` ("stalled" or "unreachable") applies to the
+ * datasets `networkDatasets`, or to the whole relay. `show(controls)` brings the state on screen.
+ */
+export async function captureShot(
+  browser,
+  stack,
+  { shot, variant },
+  outputPath,
+) {
+  const { language, fontScale, colorScheme, viewport } = variant;
+
+  async function preparePage(page) {
+    if (!shot.network) return;
+    const pattern = shot.networkDatasets
+      ? `/v1/datasets/(${shot.networkDatasets.join("|")})`
+      : "/v1/";
+    await page.route(new RegExp(pattern), NETWORK_CONDITIONS[shot.network]);
+    await page.routeWebSocket(/\/v1\/push/, () => {});
+  }
+
+  const page = await openApp(browser, {
+    ...stack,
+    viewport,
+    colorScheme,
+    preparePage,
+    settings: shot.settings,
+    options: {
+      language,
+      marker: "hidden",
+      ...(fontScale && { fontScale }),
+      ...shot.options,
+    },
+  });
+  try {
+    const controls = createControls(page);
+    if (!shot.network) await controls.waitForDataset("police");
+    await shot.show?.(controls);
+    // The pointer would otherwise leave a hover effect that a phone does not have.
+    await page.mouse.move(-1, -1);
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: outputPath });
+  } finally {
+    await page.context().close();
+  }
+}
