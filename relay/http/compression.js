@@ -8,6 +8,7 @@ export const gzip = promisify(zlib.gzip);
 // Brotli's best quality takes about 2 s for each megabyte, and requests wait for the result.
 const MAX_BEST_QUALITY_BYTES = 100_000;
 const FAST_BROTLI_QUALITY = 9;
+const MAX_CACHED_HEADER_COUNT = 100;
 
 function compressWithBrotli(body) {
   const { constants } = zlib;
@@ -35,8 +36,21 @@ export function compressBody(body) {
   };
 }
 
-/** Returns the first of `encodings` that the request accepts, or else "identity". */
-export function selectEncoding(request, encodings) {
-  const negotiator = new Negotiator(request);
-  return negotiator.encoding(encodings, { preferred: encodings }) ?? "identity";
+/** Returns a function that gives the first of `encodings` that a request accepts, or else "identity". */
+export function createEncodingSelector(encodings) {
+  // Phones send only a few different headers.
+  const encodingByHeader = new Map();
+
+  return function selectEncoding(request) {
+    const header = request.headers["accept-encoding"];
+    if (!encodingByHeader.has(header)) {
+      if (encodingByHeader.size === MAX_CACHED_HEADER_COUNT)
+        encodingByHeader.clear();
+      const encoding = new Negotiator(request).encoding(encodings, {
+        preferred: encodings,
+      });
+      encodingByHeader.set(header, encoding ?? "identity");
+    }
+    return encodingByHeader.get(header);
+  };
 }

@@ -36,7 +36,7 @@ export function createHttpServer({
     },
   });
 
-  app.addHook("onRequest", (request, reply, done) => {
+  app.addHook("onSend", (request, reply, payload, done) => {
     reply.headers(COMMON_HEADERS);
     done();
   });

@@ -1,12 +1,18 @@
 import { formatChangedAt, formatFetchedAt } from "../datasets/record.js";
-import { selectEncoding } from "./compression.js";
-import { JSON_CONTENT_TYPE, sendNotFound, sendUnavailable } from "./replies.js";
+import { createEncodingSelector } from "./compression.js";
+import {
+  COMMON_HEADERS,
+  JSON_CONTENT_TYPE,
+  sendNotFound,
+  sendUnavailable,
+} from "./replies.js";
 
-const ENCODINGS = ["br", "gzip"];
+const selectEncoding = createEncodingSelector(["br", "gzip"]);
 
 function createHeaders(record) {
   const fetchedAt = formatFetchedAt(record);
   return {
+    ...COMMON_HEADERS,
     // Weak, because every content encoding shares it.
     etag: `W/"${record.payload.hash}"`,
     vary: "accept-encoding",
@@ -17,24 +23,50 @@ function createHeaders(record) {
   };
 }
 
+/** Prepares every reply for `record`. Those with a body are promises, because of the compression. */
+function prepareReplies(record) {
+  const headers = createHeaders(record);
+  const prepareReply = async (encoding) => {
+    const body = await record.payload.bodies[encoding];
+    return {
+      body,
+      headers: {
+        ...headers,
+        "content-type": JSON_CONTENT_TYPE,
+        "content-length": String(body.length),
+        ...(encoding !== "identity" && { "content-encoding": encoding }),
+      },
+    };
+  };
+  return {
+    hash: record.payload.hash,
+    notModifiedHeaders: headers,
+    br: prepareReply("br"),
+    gzip: prepareReply("gzip"),
+    identity: prepareReply("identity"),
+  };
+}
+
 function addDatasetRoute(app, dataset) {
-  let headers = null;
+  let replies = null;
   dataset.on("record", () => {
-    headers = dataset.record.payload && createHeaders(dataset.record);
+    replies = dataset.record.payload && prepareReplies(dataset.record);
   });
 
+  // Every phone requests this route, so it writes prepared headers straight to Node's response.
   app.get(`/v1/datasets/${dataset.name}`, (request, reply) => {
-    const { payload } = dataset.record;
-    if (payload === null) return sendUnavailable(reply, dataset);
-
-    reply.headers(headers);
-    if (request.headers["if-none-match"]?.includes(payload.hash)) {
-      return reply.code(304).send();
+    if (replies === null) {
+      sendUnavailable(reply, dataset);
+      return;
     }
-    const encoding = selectEncoding(request, ENCODINGS);
-    if (encoding !== "identity") reply.header("content-encoding", encoding);
-    reply.type(JSON_CONTENT_TYPE);
-    return payload.bodies[encoding];
+    const response = reply.hijack().raw;
+    if (request.headers["if-none-match"]?.includes(replies.hash)) {
+      response.writeHead(304, replies.notModifiedHeaders).end();
+    } else {
+      replies[selectEncoding(request)].then(({ headers, body }) =>
+        response.writeHead(200, headers).end(body),
+      );
+    }
   });
 }
 

@@ -1,5 +1,7 @@
-import { selectEncoding } from "./compression.js";
+import { createEncodingSelector } from "./compression.js";
 import { JSON_CONTENT_TYPE, sendUnavailable } from "./replies.js";
+
+const selectEncoding = createEncodingSelector(["gzip"]);
 
 export function addTopicRoutes(app, { topics }) {
   for (const topic of topics.values()) {
@@ -7,7 +9,7 @@ export function addTopicRoutes(app, { topics }) {
       if (!topic.hasData) return sendUnavailable(reply, topic.dataset);
 
       reply.type(JSON_CONTENT_TYPE).header("vary", "accept-encoding");
-      if (selectEncoding(request, ["gzip"]) === "identity") {
+      if (selectEncoding(request) === "identity") {
         return topic.getSnapshot();
       }
       reply.header("content-encoding", "gzip");
