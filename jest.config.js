@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   "flatqueue",
   "geokdbush",
   "kdbush",
+  "lineclip",
   "p-limit",
   "robust-predicates",
   "standard-navigation",

@@ -19,6 +19,12 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
+// The stack navigator reads InteractionManager, whose deprecation notice would open each test file.
+const warn = console.warn;
+console.warn = (...values) => {
+  if (!String(values[0]).startsWith("InteractionManager")) warn(...values);
+};
+
 configure({ asyncUtilTimeout: 5000 });
 
 // Every test runs on a fake clock, at 14:32 on a Wednesday in Stockholm.

@@ -8,6 +8,12 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Runs `action`, such as an event of a fake service, and lets its effects finish. */
+export async function runAction(action) {
+  await act(async () => action());
+  await advanceTime();
+}
+
 export function stopRuntime() {
   currentRuntime?.stop();
   currentRuntime = null;

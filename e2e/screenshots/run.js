@@ -1,5 +1,5 @@
 // Renders every shot in shots/ in every variant into build/screenshots/.
-// Arguments are filters: `npm run screenshots -- home dark` takes the files whose names contain both.
+// Arguments are filters: `npm run screenshots -- home dark` takes the files whose names match both.
 import { mkdir } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 import { importDirectory } from "../../dev/stub/importDirectory.js";
@@ -34,9 +34,12 @@ const VARIANTS = {
 };
 
 const filters = process.argv.slice(2);
-const modules = await importDirectory(new URL("./shots/", import.meta.url));
-const captures = modules
-  .flatMap((module) => module.shots)
+const shotLists = await importDirectory(
+  new URL("./shots/", import.meta.url),
+  "shots",
+);
+const captures = shotLists
+  .flat()
   .flatMap((shot) =>
     Object.entries(VARIANTS).map(([variantName, variant]) => ({
       shot,

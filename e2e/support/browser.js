@@ -66,6 +66,8 @@ export async function openApp(
   const page = await context.newPage();
   page.setDefaultTimeout(60_000);
   page.on("pageerror", (error) => console.error("Page error:", error));
+  // A development server must not reload the page when a file is saved.
+  await page.routeWebSocket(/\/(hot|message)$/, () => {});
   await preparePage?.(page);
 
   const query = new URLSearchParams({

@@ -15,6 +15,7 @@ export default function Sheet({
   subtitle,
   leading,
   isFlush,
+  hasClearBackdrop,
   onDismiss,
   children,
   testID,
@@ -32,7 +33,13 @@ export default function Sheet({
       animationType={isMotionReduced ? "none" : "fade"}
       onRequestClose={onDismiss}
     >
-      <View style={[styles.backdrop, { paddingTop: top }]}>
+      <View
+        style={[
+          styles.backdrop,
+          !hasClearBackdrop && styles.dimmed,
+          { paddingTop: top },
+        ]}
+      >
         <Pressable
           aria-hidden
           accessibilityRole="button"
@@ -75,12 +82,14 @@ export default function Sheet({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { flex: 1 },
+  dimmed: { backgroundColor: colors.backdrop },
   dismissArea: { flexGrow: 1, minHeight: 48 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
+    boxShadow: "0 -2px 16px rgba(0, 0, 0, 0.18)",
     backgroundColor: colors.surface,
   },
   header: {
