@@ -1,0 +1,26 @@
+import { findFireRiskIndex } from "@vardkase/domain/fireRisk.js";
+import { MUNICIPALITIES } from "@vardkase/domain/municipalities.js";
+import { getStockholmDate } from "@vardkase/domain/time.js";
+import { useMemo } from "react";
+import { useAppStore } from "./useAppStore";
+import { useNow } from "./useNow";
+
+/** Returns today's fire risk index by code for every municipality: 1 to 6, or null for no forecast. */
+export function useFireRiskIndexes() {
+  const today = getStockholmDate(useNow());
+  const municipalities = useAppStore(
+    "datasets",
+    (state) => state["fire-risk"].payload?.municipalities,
+  );
+
+  return useMemo(
+    () =>
+      Object.fromEntries(
+        MUNICIPALITIES.map(({ code }) => [
+          code,
+          findFireRiskIndex(municipalities?.[code]?.days ?? [], today),
+        ]),
+      ),
+    [municipalities, today],
+  );
+}
