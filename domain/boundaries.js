@@ -9,6 +9,7 @@ const BOUNDARY_SOURCES = ["official", "approximate"];
 const FALLBACK_DISTANCE_KM = 1;
 // Warnings for sea level follow a simplified coastline, which can miss the municipality.
 const LINE_TOLERANCE_KM = 5;
+const SECTION_SEGMENT_COUNT = 50;
 // In all 21 counties, the seat is the municipality whose code ends in 80.
 const COUNTY_SEAT_SUFFIX = "80";
 
@@ -53,18 +54,35 @@ function isAnyVertexNear(geometry, lines, searchBbox) {
   );
 }
 
+/** Short sections have small bboxes, so each is compared with few municipalities. */
+function splitLine(coordinates) {
+  const sections = [];
+  for (
+    let index = 0;
+    index < coordinates.length - 1;
+    index += SECTION_SEGMENT_COUNT
+  ) {
+    sections.push({
+      type: "LineString",
+      coordinates: coordinates.slice(index, index + SECTION_SEGMENT_COUNT + 1),
+    });
+  }
+  return sections;
+}
+
 /** Splits any GeoJSON into single geometries, each with the bbox that it can affect. */
 function splitIntoParts(geoJson) {
   const parts = [];
   flattenEach(geoJson, ({ geometry }) => {
-    if (!geometry) return;
-    const isLine = geometry.type === "LineString";
-    const bbox = computeBbox(geometry, { recompute: true });
-    parts.push({
-      geometry,
-      isLine,
-      searchBbox: isLine ? bufferBbox(bbox, LINE_TOLERANCE_KM) : bbox,
-    });
+    if (geometry?.type === "LineString") {
+      for (const section of splitLine(geometry.coordinates)) {
+        const searchBbox = bufferBbox(computeBbox(section), LINE_TOLERANCE_KM);
+        parts.push({ geometry: section, isLine: true, searchBbox });
+      }
+    } else if (geometry) {
+      const searchBbox = computeBbox(geometry, { recompute: true });
+      parts.push({ geometry, isLine: false, searchBbox });
+    }
   });
   return parts;
 }

@@ -72,6 +72,18 @@ for (const [name, geoJson, expectedCodes] of [
   });
 }
 
+test("every segment of a long line counts", () => {
+  const createPositions = (length, lat) =>
+    Array.from({ length }, (_, index) => [15.5 + index / 10_000, lat]);
+  for (let southCount = 1; southCount < 120; southCount++) {
+    const line = createLine(
+      ...createPositions(southCount, 59),
+      ...createPositions(120 - southCount, 62),
+    );
+    assert.deepEqual(boundaries.findIntersectingCodes(line), ["2080"]);
+  }
+});
+
 test("every feature of a collection counts, and one without geometry is ignored", () => {
   const features = [
     null,
