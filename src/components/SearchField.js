@@ -66,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
+    outlineStyle: "solid",
     outlineWidth: 0,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 16,

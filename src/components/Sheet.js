@@ -1,15 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useReducedMotion } from "~/hooks/useReducedMotion";
+import { useSideInsets } from "~/hooks/useSideInsets";
 import { createThemedStyles, SCREEN_PADDING } from "~/theme";
+import AppModal from "./AppModal";
 import IconButton from "./IconButton";
 import Text from "./Text";
 
-/**
- * A modal bottom sheet, shown while it is mounted. The native modal moves the screen reader's
- * focus in and back, and handles Android's back button. `isFlush` removes the side padding, for rows.
- */
+/** A modal bottom sheet, shown while it is mounted. `isFlush` removes the side padding, for rows. */
 export default function Sheet({
   title,
   subtitle,
@@ -22,17 +20,11 @@ export default function Sheet({
 }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const sideInsets = useSideInsets();
   const styles = useStyles();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? "none" : "fade"}
-      onRequestClose={onDismiss}
-    >
+    <AppModal transparent animationType="fade" onDismiss={onDismiss}>
       <View
         style={[
           styles.backdrop,
@@ -49,7 +41,7 @@ export default function Sheet({
         <View
           accessibilityViewIsModal
           onAccessibilityEscape={onDismiss}
-          style={styles.sheet}
+          style={[styles.sheet, sideInsets]}
           testID={testID}
         >
           <View style={styles.header}>
@@ -77,7 +69,7 @@ export default function Sheet({
           </ScrollView>
         </View>
       </View>
-    </Modal>
+    </AppModal>
   );
 }
 

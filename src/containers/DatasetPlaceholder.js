@@ -25,9 +25,9 @@ export default function DatasetPlaceholder({ names, isWarningList, children }) {
   const { isRefreshing, refresh } = useRefresh(
     isWarningList ? ["vma", "weather", ...names] : names,
   );
-  const isUncertain =
-    isWarningList && datasetState === "ready" && freshness !== "fresh";
-  const state = isUncertain ? freshness : datasetState;
+  const isUncertain = isWarningList && freshness !== "fresh";
+  const state =
+    isUncertain && datasetState === "ready" ? freshness : datasetState;
 
   if (state === "ready") return children;
   if (state === "loading") return <Skeleton />;
@@ -36,7 +36,7 @@ export default function DatasetPlaceholder({ names, isWarningList, children }) {
       icon={ICON_BY_STATE[state]}
       title={t(`common.unavailable.${state}.title`)}
       text={t(
-        isWarningList
+        isUncertain
           ? "common.unavailable.warningAdvice"
           : `common.unavailable.${state}.text`,
       )}

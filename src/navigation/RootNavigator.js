@@ -8,6 +8,7 @@ import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useReducedMotion } from "~/hooks/useReducedMotion";
+import { useSideInsets } from "~/hooks/useSideInsets";
 import About from "~/screens/About";
 import Checklist from "~/screens/Checklist";
 import Guide from "~/screens/Guide";
@@ -69,6 +70,7 @@ export default function RootNavigator() {
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
   const isOnboarded = useAppStore("settings", (settings) => settings.onboarded);
+  const sideInsets = useSideInsets();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   usePendingItem(navigationRef, isReady && isOnboarded);
@@ -82,7 +84,7 @@ export default function RootNavigator() {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
-          cardStyle: styles.card,
+          cardStyle: [styles.card, sideInsets],
           animation: isMotionReduced ? "none" : "default",
         }}
       >

@@ -4,15 +4,16 @@ import {
 } from "@vardkase/domain/municipalities.js";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, KeyboardAvoidingView, Modal, View } from "react-native";
+import { FlatList, KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import AppModal from "~/components/AppModal";
 import Divider from "~/components/Divider";
 import Header from "~/components/Header";
 import Notice from "~/components/Notice";
 import RadioRow from "~/components/RadioRow";
 import SearchField from "~/components/SearchField";
 import StateMessage from "~/components/StateMessage";
-import { useReducedMotion } from "~/hooks/useReducedMotion";
+import { useSideInsets } from "~/hooks/useSideInsets";
 import { createThemedStyles, SCREEN_PADDING } from "~/theme";
 
 /**
@@ -29,7 +30,7 @@ export default function MunicipalityPicker({
 }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const sideInsets = useSideInsets();
   const styles = useStyles();
   const [query, setQuery] = useState("");
   const municipalities = useMemo(() => searchMunicipalities(query), [query]);
@@ -58,15 +59,10 @@ export default function MunicipalityPicker({
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? "none" : "slide"}
-      onRequestClose={onDismiss}
-    >
+    <AppModal animationType="slide" onDismiss={onDismiss}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={styles.screen}
+        style={[styles.screen, sideInsets]}
         testID="municipality-picker"
       >
         <Header title={title ?? t("common.picker.title")} onBack={onDismiss} />
@@ -94,7 +90,7 @@ export default function MunicipalityPicker({
           }
         />
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 
