@@ -110,6 +110,8 @@ export function loadSourceConfig(env) {
       ]),
     ),
     trafikverketApiKey: readString(env, "TRAFIKVERKET_API_KEY"),
+    trafikverketSchemaVersion:
+      readString(env, "TRAFIKVERKET_SCHEMA_VERSION") ?? "1.6",
     userAgent: contactUrl
       ? `Vardkase/1.0 (+${encodeURI(contactUrl)})`
       : "Vardkase/1.0",

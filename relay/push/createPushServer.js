@@ -1,4 +1,5 @@
 import { WebSocket, WebSocketServer } from "ws";
+import { getTextFrame } from "./frames.js";
 import {
   CLOSE_TIMEOUT_MS,
   HEARTBEAT_INTERVAL_MS,
@@ -10,7 +11,6 @@ import { parseClientMessage } from "./parseClientMessage.js";
 
 const GOING_AWAY = 1001;
 const POLICY_VIOLATION = 1008;
-const TEXT_FRAME = { binary: false };
 
 /** Heartbeats go to one group at a time, so that they never hold up a VMA for long. */
 const HEARTBEAT_GROUP_COUNT = 45;
@@ -19,6 +19,7 @@ class Connection extends WebSocket {
   frameCount = 0;
   isPongPending = false;
   heartbeatGroup = null;
+  tcpSocket = null;
 }
 
 /** Returns the WebSocket side of /v1/push for `topics`, a Map from name to Topic. */
@@ -43,6 +44,7 @@ export function createPushServer({
     path: "/v1/push",
     WebSocket: Connection,
     clientTracking: false,
+    perMessageDeflate: false,
     maxPayload: MAX_MESSAGE_BYTES,
     closeTimeout: CLOSE_TIMEOUT_MS,
   });
@@ -53,11 +55,12 @@ export function createPushServer({
     connection.close(POLICY_VIOLATION, reason);
   }
 
-  function sendText(connection, body) {
-    if (connection.bufferedAmount > MAX_BUFFERED_BYTES) {
+  function sendFrame(connection, frame) {
+    if (connection.readyState !== WebSocket.OPEN) return;
+    if (connection.tcpSocket.writableLength > MAX_BUFFERED_BYTES) {
       rejectConnection(connection, "slowReader");
     } else {
-      connection.send(body, TEXT_FRAME);
+      connection.tcpSocket.write(frame);
     }
   }
 
@@ -73,7 +76,7 @@ export function createPushServer({
   function subscribe(connection, name) {
     const topic = topics.get(name);
     // The snapshot is read first: reading it can broadcast, which would send it twice.
-    if (topic.hasData) sendText(connection, topic.getSnapshot());
+    if (topic.hasData) sendFrame(connection, getTextFrame(topic.getSnapshot()));
     subscribersByTopic.get(name).add(connection);
   }
 
@@ -115,7 +118,8 @@ export function createPushServer({
     metrics.pushConnections.set(connectionCount);
   }
 
-  function addConnection(connection) {
+  function addConnection(connection, request) {
+    connection.tcpSocket = request.socket;
     connection.heartbeatGroup = heartbeatGroups[groupIndex];
     connection.heartbeatGroup.add(connection);
     connectionCount += 1;
@@ -130,8 +134,10 @@ export function createPushServer({
 
   function sendHeartbeats() {
     groupIndex = (groupIndex + 1) % HEARTBEAT_GROUP_COUNT;
-    const heartbeat = Buffer.from(
-      JSON.stringify({ type: "heartbeat", sentAt: new Date().toISOString() }),
+    const heartbeat = getTextFrame(
+      Buffer.from(
+        JSON.stringify({ type: "heartbeat", sentAt: new Date().toISOString() }),
+      ),
     );
     for (const connection of heartbeatGroups[groupIndex]) {
       if (connection.isPongPending) {
@@ -141,7 +147,7 @@ export function createPushServer({
       connection.frameCount = 0;
       connection.isPongPending = true;
       connection.ping();
-      sendText(connection, heartbeat);
+      sendFrame(connection, heartbeat);
     }
     // An item can expire between two polls.
     if (groupIndex === 0) topics.forEach((topic) => topic.refresh());
@@ -149,8 +155,9 @@ export function createPushServer({
 
   for (const [name, topic] of topics) {
     topic.on("change", (snapshot) => {
+      const frame = getTextFrame(snapshot);
       for (const connection of subscribersByTopic.get(name)) {
-        sendText(connection, snapshot);
+        sendFrame(connection, frame);
       }
     });
   }

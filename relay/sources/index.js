@@ -1,4 +1,6 @@
 import { createNewsSource } from "./news/index.js";
+import { createPoliceSource } from "./police/index.js";
+import { createTrafficSource } from "./traffic/index.js";
 import { createVmaSource } from "./vma/index.js";
 import { createWeatherSource } from "./weather/index.js";
 
@@ -7,6 +9,8 @@ const SOURCE_TABLE = [
   { createSource: createVmaSource, isCritical: true },
   { createSource: createNewsSource, isCritical: false },
   { createSource: createWeatherSource, isCritical: true },
+  { createSource: createTrafficSource, isCritical: false },
+  { createSource: createPoliceSource, isCritical: false },
 ];
 
 /** Returns every source. docs/relay.md describes what a source consists of. */
