@@ -3,13 +3,13 @@ import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { parseArgs } from "node:util";
 import { ensureDatabase, forcePolls, getDatabaseUrl } from "./database.js";
-import { clearDatasets } from "./launcher/clearDatasets.js";
 import {
   createAppEnvironment,
   createRelayEnvironment,
   selectDatabaseUrl,
 } from "./launcher/environment.js";
 import { formatInstructions } from "./launcher/formatInstructions.js";
+import { resetStubDatabase } from "./launcher/resetStubDatabase.js";
 import { selectPort } from "./launcher/selectPort.js";
 import { createServerGroup } from "./launcher/serverGroup.js";
 import { DEFAULT_STUB_PORT, startStubServer } from "./stub/server.js";
@@ -71,7 +71,7 @@ async function runServers() {
       scenario,
       onControl: () => forcePolls(databaseUrl),
     });
-    await clearDatasets(databaseUrl);
+    await resetStubDatabase(databaseUrl);
   }
 
   const relayUrl = await startRelay(databaseUrl, relayPort);

@@ -13,7 +13,7 @@ const SECTION_SEGMENT_COUNT = 50;
 // In all 21 counties, the seat is the municipality whose code ends in 80.
 const COUNTY_SEAT_SUFFIX = "80";
 
-function doBboxesOverlap([west, south, east, north], other) {
+export function doBboxesOverlap([west, south, east, north], other) {
   return (
     west <= other[2] &&
     east >= other[0] &&
@@ -196,6 +196,7 @@ export function createBoundaries({ boundarySource, topology }) {
     topology,
     findMunicipalityCode,
     findIntersectingCodes,
+    findCodesInBbox,
     getGeometry,
     getBbox,
     getCenter,

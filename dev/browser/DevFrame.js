@@ -15,14 +15,15 @@ function TextScale({ fontScale }) {
     `[style*="font-size: 20px"] ${capTo(1.6)}`,
     `[data-testid="screen-header"] * ${capTo(1.4)}`,
     `[role="tab"] ${capTo(1.1)}`,
-    `body [style*="MaterialDesignIcons"], [data-testid="dev-marker"] ${capTo(1)}`,
+    `body [style*="MaterialDesignIcons"], [data-testid="dev-marker"], body [data-testid="map-pin"] * ${capTo(1)}`,
   ];
   return <style>{rules.join("\n")}</style>;
 }
 
 /** Limits the app to a phone's width and marks data that does not come from the authorities. */
 export default function DevFrame({ options, children }) {
-  const isTestData = Boolean(options.stub) && options.marker !== "hidden";
+  const isTestData =
+    Boolean(options.stub || options.push) && options.marker !== "hidden";
   return (
     <View style={styles.page}>
       {options.fontScale && <TextScale fontScale={Number(options.fontScale)} />}

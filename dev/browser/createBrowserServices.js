@@ -30,6 +30,9 @@ export function createBrowserServices(options) {
     notificationPermission: options.notifications,
   });
   const { connectivity, appState, notifications } = services;
+  notifications.onShow(({ title, body }) =>
+    console.info(`Notification: ${title}\n${body}`),
+  );
 
   const updateConnectivity = () => connectivity.setOnline(navigator.onLine);
   updateConnectivity();
@@ -38,6 +41,9 @@ export function createBrowserServices(options) {
   document.addEventListener("visibilitychange", () =>
     appState.setForeground(!document.hidden),
   );
+
+  // The fixture relay and fakePush then replace the network, and nothing is stored.
+  if (options.push === "fake") return services;
 
   return {
     ...services,

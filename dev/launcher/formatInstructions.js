@@ -19,7 +19,7 @@ The relay is at  ${relayUrl}/v1/status
 ${stub ? formatStubInstructions(stub.url) : "The data is live, from the real authorities."}
 
 Simulate the phone's settings (location can also be off, slow or abroad):
-  ${appUrl}/?location=denied&notifications=denied&language=en&scheme=dark
+  ${appUrl}/?location=denied&notifications=denied&language=en
 
 Press Ctrl-C to stop.
 `;

@@ -240,6 +240,18 @@ describe("cache", () => {
     expect(getItemIds("vma")).toEqual([]);
   });
 
+  test("a setting that a full disk refused is stored when the app is next left", async () => {
+    services.disk.isFull = true;
+    await runAction(() =>
+      runtime.stores.settings.getState().update({ theme: "light" }),
+    );
+    services.disk.isFull = false;
+    await runAction(() => services.appState.setForeground(false));
+    await start();
+
+    expect(runtime.stores.settings.getState().theme).toBe("light");
+  });
+
   test("settings that could not be read are not overwritten", async () => {
     const storedSettings = services.disk.values.get("settings");
     services.storage.getItem = () => Promise.reject(new Error("I/O error"));

@@ -16,6 +16,10 @@ export function createStores(services) {
   const documentStorage = createDocumentStorage(services.storage, (isSaved) =>
     device.setState({ hasSaveError: !isSaved }),
   );
+  // A user who frees space does so in another app and comes back.
+  device.subscribe((state, previous) => {
+    if (state.isForeground !== previous.isForeground) documentStorage.flush();
+  });
   const persistOptions = {
     storage: createJSONStorage(() => documentStorage),
     skipHydration: true,
@@ -35,9 +39,11 @@ export function createStores(services) {
   };
 }
 
-/** Loads each persisted store. One that cannot be read keeps its defaults. */
+/** Loads each persisted store that is not loaded yet. One that cannot be read keeps its defaults. */
 export function hydrateStores(stores) {
   return Promise.all(
-    Object.values(stores).map((store) => store.persist?.rehydrate()),
+    Object.values(stores)
+      .filter((store) => store.persist?.hasHydrated() === false)
+      .map((store) => store.persist.rehydrate()),
   );
 }

@@ -17,7 +17,7 @@ async function requestLocation(services) {
 
 async function finishOnboarding() {
   await pressControl("Fortsätt");
-  await pressControl(/notiser|Fortsätt/);
+  await pressControl("Tillåt notiser");
 }
 
 async function pickMunicipality(query, name) {
