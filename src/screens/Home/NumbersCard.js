@@ -1,3 +1,10 @@
+import Card from "~/components/Card";
+import NumbersRow from "~/containers/NumbersRow";
+
 export default function NumbersCard() {
-  return null;
+  return (
+    <Card isFlush>
+      <NumbersRow />
+    </Card>
+  );
 }

@@ -1,5 +1,33 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Notice from "~/components/Notice";
 import Screen from "~/components/Screen";
+import ScrollContent from "~/components/ScrollContent";
+import Text from "~/components/Text";
+import AdviceSources from "~/containers/AdviceSources";
+import { PHONE_NUMBERS } from "~/preparedness/phoneNumbers";
+import NumberCard from "./NumberCard";
 
 export default function ImportantNumbers() {
-  return <Screen title="" />;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("prepare.numbers.title")} testID="numbers-screen">
+      <ScrollContent>
+        {PHONE_NUMBERS.map((phoneNumber) => (
+          <NumberCard key={phoneNumber.id} {...phoneNumber} />
+        ))}
+        <Text variant="secondary" style={styles.note}>
+          {t("prepare.numbers.dialNote")}
+        </Text>
+        <Notice
+          icon="message-text-outline"
+          title={t("prepare.numbers.sms.title")}
+          text={t("prepare.numbers.sms.text")}
+        />
+        <AdviceSources sourceIds={["sosAlarm"]} />
+      </ScrollContent>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ note: { marginHorizontal: 4 } });
