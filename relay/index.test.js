@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { after, before, describe, test } from "node:test";
 import { connectPushClient } from "../dev/testing/pushClient.js";
-import { startRelayStack } from "../dev/testing/relayStack.js";
+import { LARGE_DATASETS, startRelayStack } from "../dev/testing/relayStack.js";
 import { startTcpProxy } from "../dev/testing/tcpProxy.js";
 import { waitUntil } from "../dev/testing/waitUntil.js";
 
@@ -10,10 +10,12 @@ let stack;
 let relay;
 
 before(async () => {
-  stack = await startRelayStack({ scenario: "default" });
+  stack = await startRelayStack({
+    scenario: "default",
+    deferredDatasets: LARGE_DATASETS,
+  });
   relay = await stack.startRelay();
-  for (const name of ["vma", "news", "weather"])
-    await relay.waitForStatus(name);
+  await relay.waitForAllDatasets({ except: LARGE_DATASETS });
 });
 after(() => stack.stop());
 

@@ -70,15 +70,15 @@ export async function startRelayProcess({
         const entry = (await getJson("/v1/status")).datasets[name];
         return entry.status === expectedStatus && entry;
       }),
-    /** Resolves to the names of all datasets once each has the status "ok". */
-    waitForAllDatasets: () =>
+    /** Resolves to the names of all datasets but `except`, once each has the status "ok". */
+    waitForAllDatasets: ({ except = [] } = {}) =>
       waitUntil(
         async () => {
           const { datasets } = await getJson("/v1/status");
-          const isReady = Object.values(datasets).every(
-            ({ status }) => status === "ok",
+          const names = Object.keys(datasets).filter(
+            (name) => !except.includes(name),
           );
-          return isReady && Object.keys(datasets);
+          return names.every((name) => datasets[name].status === "ok") && names;
         },
         { timeoutMs: 90_000, intervalMs: 100 },
       ),

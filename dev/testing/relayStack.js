@@ -2,16 +2,21 @@ import { startStubServer } from "../stub/server.js";
 import { startRelayProcess } from "./relayProcess.js";
 import { createTestDatabase } from "./testDatabase.js";
 
+export const LARGE_DATASETS = ["shelters", "fire-risk", "traffic"];
+
 /**
  * Starts a stub authority server and a database of its own. `startRelay` adds a real relay process
- * on both, any number of times, and `stop` ends all of them.
+ * on both, any number of times, and `stop` ends all of them. The datasets in `deferredDatasets`
+ * stay pending until `database.forcePolls`, which saves seconds for LARGE_DATASETS.
  */
 export async function startRelayStack({
   scenario = "no-warnings",
   getNow,
   vmaPollIntervalMs = 250,
+  deferredDatasets = [],
 } = {}) {
   const database = await createTestDatabase();
+  await database.deferPolls(deferredDatasets);
   const stub = await startStubServer({ scenario, getNow });
   const relayStarts = [];
 

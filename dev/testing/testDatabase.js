@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { applyMigrations } from "../../relay/database/migrate.js";
 import {
   dropDatabase,
   ensureDatabase,
@@ -7,6 +8,16 @@ import {
   queryDatabase,
   replaceDatabaseName,
 } from "../database.js";
+
+async function deferPolls(databaseUrl, datasetNames) {
+  if (datasetNames.length === 0) return;
+  await applyMigrations({ databaseUrl, logger: { debug() {} } });
+  await queryDatabase(
+    databaseUrl,
+    "INSERT INTO datasets (name, next_poll_at) SELECT unnest($1::text[]), now() + interval '1 day'",
+    [datasetNames],
+  );
+}
 
 /** Creates an empty database of its own on the development server. */
 export async function createTestDatabase() {
@@ -17,6 +28,8 @@ export async function createTestDatabase() {
     url,
     query: (text, values) => queryDatabase(url, text, values),
     forcePolls: (datasetNames) => forcePolls(url, datasetNames),
+    /** Postpones the first poll of `datasetNames`. Call it before a relay starts. */
+    deferPolls: (datasetNames) => deferPolls(url, datasetNames),
     drop: () => dropDatabase(url),
   };
 }

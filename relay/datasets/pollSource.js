@@ -15,8 +15,15 @@ async function runPoll(source, previous, context) {
       },
       ...context,
     });
+    const payload = updatePayloadDocument(
+      previous.payload,
+      result.payload ?? null,
+    );
+    // A payload that cannot be served fails here, before every instance has read it.
+    if (payload !== previous.payload)
+      source.topic?.selectItems(payload.value, context.now);
     return {
-      payload: updatePayloadDocument(previous.payload, result.payload ?? null),
+      payload,
       state: createStateDocument(JSON.stringify(result.state ?? null)),
       skippedCount: result.skippedCount ?? 0,
       error: result.error ?? null,

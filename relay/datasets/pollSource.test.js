@@ -59,6 +59,17 @@ describe("pollSource", async () => {
     assert.equal(record.payload, first.payload);
   });
 
+  test("a payload that the topic cannot read is a failed poll", async () => {
+    const source = {
+      poll: () => ({ payload: {} }),
+      topic: { selectItems: (payload) => payload.items.slice() },
+    };
+
+    const { record } = await pollSource(source, first, { now: 2000 });
+
+    assert.deepEqual([record.status, record.payload], ["error", first.payload]);
+  });
+
   test("changedAt increases on an instance whose clock is behind", async () => {
     const record = await pollOnce(first, 900, () => ({
       payload: { items: [] },

@@ -4,7 +4,10 @@ import net from "node:net";
 import { text } from "node:stream/consumers";
 import { after, before, test } from "node:test";
 import { connectPushClient } from "../../dev/testing/pushClient.js";
-import { startRelayStack } from "../../dev/testing/relayStack.js";
+import {
+  LARGE_DATASETS,
+  startRelayStack,
+} from "../../dev/testing/relayStack.js";
 import { waitUntil } from "../../dev/testing/waitUntil.js";
 import { MAX_FRAMES_PER_HEARTBEAT, MAX_MESSAGE_BYTES } from "../push/limits.js";
 
@@ -26,11 +29,11 @@ const connectClient = (topics) =>
   connectPushClient(relay.url, topics, SOCKET_OPTIONS);
 
 before(async () => {
-  stack = await startRelayStack();
+  stack = await startRelayStack({ deferredDatasets: LARGE_DATASETS });
   relay = await stack.startRelay({
     env: { MAX_PUSH_CONNECTIONS, LOG_LEVEL: "debug" },
   });
-  await relay.waitForAllDatasets();
+  await relay.waitForAllDatasets({ except: LARGE_DATASETS });
   otherClient = await connectClient(["vma"]);
 });
 after(() => stack.stop());

@@ -1,7 +1,10 @@
 import assert from "node:assert/strict";
 import { after, before, describe, test } from "node:test";
 import { connectPushClient } from "../../dev/testing/pushClient.js";
-import { startRelayStack } from "../../dev/testing/relayStack.js";
+import {
+  LARGE_DATASETS,
+  startRelayStack,
+} from "../../dev/testing/relayStack.js";
 import { startTcpProxy } from "../../dev/testing/tcpProxy.js";
 import { waitUntil } from "../../dev/testing/waitUntil.js";
 import { CHANGE_CHANNEL } from "../database/store.js";
@@ -12,7 +15,10 @@ let datasetNames;
 
 /** Starts two instances, each with a subscriber and a proxy of its own in front of PostgreSQL. */
 async function startInstances() {
-  stack = await startRelayStack({ scenario: "default" });
+  stack = await startRelayStack({
+    scenario: "default",
+    deferredDatasets: LARGE_DATASETS,
+  });
   instances = [];
   await Promise.all(
     [0, 1].map(async (index) => {
@@ -25,7 +31,9 @@ async function startInstances() {
         "vma",
         "weather",
       ]);
-      datasetNames = await instance.relay.waitForAllDatasets();
+      datasetNames = await instance.relay.waitForAllDatasets({
+        except: LARGE_DATASETS,
+      });
     }),
   );
 }
@@ -119,7 +127,7 @@ for (const [mode, description] of [
     });
     after(stopInstances);
 
-    test("every dataset is still served", async () => {
+    test("the datasets are still served", async () => {
       for (const path of [
         "/health",
         ...datasetNames.map((name) => `/v1/datasets/${name}`),

@@ -49,6 +49,24 @@ test("an instance that restarts while the authorities are down serves the last v
   );
 });
 
+test("a crash during a call to Polisen does not lead to an early call after the restart", async () => {
+  stack.stub.setFault("police", "hang");
+  const requestCount = stack.stub.getRequestCount("police") + 1;
+  await stack.database.forcePolls(["police"]);
+  await waitUntil(() => stack.stub.getRequestCount("police") === requestCount);
+  await relay.kill();
+
+  relay = await stack.startRelay();
+  await waitUntil(
+    async () =>
+      (await relay.getMetric(
+        'relay_polls_total{dataset="vma",status="error"}',
+      )) >= 3,
+  );
+
+  assert.equal(stack.stub.getRequestCount("police"), requestCount);
+});
+
 describe("SIGTERM", () => {
   let client;
   let reply;
