@@ -5,7 +5,7 @@ const scaleCoordinate = (degrees) => Math.round(degrees * COORDINATE_SCALE);
 
 /** Splits "Storgatan 24 B" into the street "Storgatan" and the suffix " 24 B". */
 function splitAddress(address) {
-  const suffixStart = address.search(/ \d|$/);
+  const suffixStart = address.search(/ +\d|$/);
   return {
     street: address.slice(0, suffixStart),
     suffix: address.slice(suffixStart),

@@ -112,6 +112,10 @@ export function parseShelterRegister(json) {
 const getDictionaryValue = ({ dictionary, indices }, rowIndex) =>
   dictionary[indices[rowIndex]];
 
+export function getShelterPosition({ tree: { coords } }, rowIndex) {
+  return { lat: coords[2 * rowIndex + 1], lon: coords[2 * rowIndex] };
+}
+
 /** Returns the Shelter in the row `rowIndex`. `isRestricted` is null when that is unknown. */
 export function getShelter(register, rowIndex) {
   return {
@@ -121,8 +125,7 @@ export function getShelter(register, rowIndex) {
       getDictionaryValue(register.suffixes, rowIndex),
     municipalityCode: getDictionaryValue(register.municipalities, rowIndex),
     capacity: register.capacities[rowIndex],
-    lat: register.tree.coords[2 * rowIndex + 1],
-    lon: register.tree.coords[2 * rowIndex],
+    ...getShelterPosition(register, rowIndex),
     isRestricted: register.restrictedRowIndices?.has(rowIndex) ?? null,
   };
 }
