@@ -5,12 +5,11 @@ import { getDatabaseName, queryDatabase } from "../database.js";
  * Rejects if a relay has used it without that mark, since test warnings could then reach users.
  */
 export async function resetStubDatabase(databaseUrl) {
-  const { rows } = await queryDatabase(
+  const [{ hasDatasets, hasMarker }] = await queryDatabase(
     databaseUrl,
     `SELECT to_regclass('datasets') IS NOT NULL AS "hasDatasets",
             to_regclass('stub_marker') IS NOT NULL AS "hasMarker"`,
   );
-  const [{ hasDatasets, hasMarker }] = rows;
   if (hasDatasets && !hasMarker) {
     throw new Error(
       `Database "${getDatabaseName(databaseUrl)}" belongs to a real relay, and stub data must not enter it. Set DATABASE_URL to another database.`,

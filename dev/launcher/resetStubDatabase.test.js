@@ -14,7 +14,7 @@ afterEach(() => database.drop());
 const storeDataset = () =>
   queryDatabase(database.url, "CREATE TABLE datasets AS SELECT 'vma' AS name");
 const countDatasets = async () =>
-  (await queryDatabase(database.url, "TABLE datasets")).rowCount;
+  (await queryDatabase(database.url, "TABLE datasets")).length;
 
 test("deletes the data of an earlier stub run", async () => {
   await resetStubDatabase(database.url);

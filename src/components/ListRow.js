@@ -27,7 +27,7 @@ export default function ListRow({
     <View style={[styles.row, style]}>
       {icon && !hasLargeText && <IconTile name={icon} />}
       <View style={styles.texts}>
-        <Text variant="cardTitle">{title}</Text>
+        {title ? <Text variant="cardTitle">{title}</Text> : null}
         {description ? <Text variant="secondary">{description}</Text> : null}
         {children}
       </View>
