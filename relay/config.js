@@ -120,6 +120,11 @@ export function loadSourceConfig(env) {
       min: 100,
       max: HOUR_MS,
     }),
+    shelterMinRowCount: readInteger(env, "SHELTER_MIN_ROW_COUNT", {
+      defaultValue: 60_000,
+      min: 1,
+      max: 1_000_000,
+    }),
     boundariesFile: readString(env, "BOUNDARIES_FILE"),
   };
 }

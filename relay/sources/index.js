@@ -1,5 +1,6 @@
 import { createNewsSource } from "./news/index.js";
 import { createPoliceSource } from "./police/index.js";
+import { createSheltersSource } from "./shelters/index.js";
 import { createTrafficSource } from "./traffic/index.js";
 import { createVmaSource } from "./vma/index.js";
 import { createWeatherSource } from "./weather/index.js";
@@ -11,6 +12,7 @@ const SOURCE_TABLE = [
   { createSource: createWeatherSource, isCritical: true },
   { createSource: createTrafficSource, isCritical: false },
   { createSource: createPoliceSource, isCritical: false },
+  { createSource: createSheltersSource, isCritical: false },
 ];
 
 /** Returns every source. docs/relay.md describes what a source consists of. */
