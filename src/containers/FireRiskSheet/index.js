@@ -13,6 +13,7 @@ export default function FireRiskSheet({ municipalityCode, onDismiss }) {
     <Sheet
       title={municipality?.name ?? t("fire.outside.title")}
       subtitle={t("fire.subtitle")}
+      hasClearBackdrop
       testID="fire-risk-sheet"
       onDismiss={onDismiss}
     >
