@@ -1,3 +1,85 @@
-export default function AdditionalMunicipalitiesCard() {
-  return null;
+import { getMunicipality } from "@vardkase/domain/municipalities.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Badge from "~/components/Badge";
+import LevelBadge from "~/components/LevelBadge";
+import ListRow from "~/components/ListRow";
+import RowCard from "~/components/RowCard";
+import { useAppStore } from "~/hooks/useAppStore";
+import { useHasLargeText } from "~/hooks/useHasLargeText";
+import { useWarningStatus } from "~/hooks/useWarningStatus";
+import MunicipalityWarningsSheet from "./MunicipalityWarningsSheet";
+
+const NEUTRAL = { fill: "outlineVariant", color: "onSurface" };
+const BADGE_BY_STATE = {
+  none: { icon: "check", fill: "successContainer", color: "success" },
+  loading: { icon: "sync", ...NEUTRAL },
+  unknown: { icon: "help", ...NEUTRAL },
+};
+
+function MunicipalityRow({ code }) {
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const status = useWarningStatus(code);
+  const [isOpen, setIsOpen] = useState(false);
+  const { name } = getMunicipality(code);
+  const warning = status.vmas[0] ?? status.weatherWarnings[0];
+  const isMaybeOutdated = warning && status.freshness === "unknown";
+
+  const badge = (
+    <View style={hasLargeText && styles.stackedBadge}>
+      {warning ? (
+        <LevelBadge level={warning.level} />
+      ) : (
+        <Badge
+          label={t(`home.status.${status.state}.title`)}
+          {...BADGE_BY_STATE[status.state]}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <ListRow
+        icon="map-marker-outline"
+        title={name}
+        description={t(
+          `notifications.additional.${isMaybeOutdated ? "maybeOutdated" : "subtitle"}`,
+        )}
+        accessibilityHint={t("notifications.additional.hint")}
+        trailing={hasLargeText ? undefined : badge}
+        testID="home-municipality-row"
+        onPress={() => setIsOpen(true)}
+      >
+        {hasLargeText && badge}
+      </ListRow>
+      {isOpen && (
+        <MunicipalityWarningsSheet
+          name={name}
+          status={status}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
 }
+
+export default function AdditionalMunicipalitiesCard() {
+  const codes = useAppStore(
+    "settings",
+    (settings) => settings.additionalMunicipalityCodes,
+  );
+  if (codes.length === 0) return null;
+
+  return (
+    <RowCard>
+      {codes.map((code) => (
+        <MunicipalityRow key={code} code={code} />
+      ))}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({ stackedBadge: { marginTop: 4 } });

@@ -1,3 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
+import { getSubscribedTopics } from "@vardkase/domain/notifications/rules.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Button from "~/components/Button";
+import Card from "~/components/Card";
+import StatusHeading from "~/components/StatusHeading";
+import { useAppStore } from "~/hooks/useAppStore";
+import { lacksPermission } from "~/stores/delivery";
+
 export default function NotificationsOffCard() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isRefused = useAppStore("delivery", lacksPermission);
+  const isSubscribed = useAppStore(
+    "settings",
+    (settings) => getSubscribedTopics(settings).length > 0,
+  );
+  if (isSubscribed && !isRefused) return null;
+
+  return (
+    <Card contentStyle={styles.content} testID="home-notifications-off">
+      <StatusHeading
+        icon={{ name: "bell-off-outline" }}
+        title={t("notifications.offCard.title")}
+        text={t("notifications.offCard.text")}
+      />
+      <Button
+        mode="tonal"
+        label={t("notifications.offCard.action")}
+        onPress={() => navigation.navigate("Settings")}
+      />
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({ content: { gap: 12 } });

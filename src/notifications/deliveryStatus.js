@@ -1,0 +1,66 @@
+import { getSubscribedTopics } from "@vardkase/domain/notifications/rules.js";
+import { lacksPermission } from "~/stores/delivery";
+import { CHANNELS } from "./channels";
+
+function getChannelsInUse({ subVma, subWeatherMinLevel, subFireBan }) {
+  return [
+    subVma && CHANNELS.vma,
+    subWeatherMinLevel !== "off" && CHANNELS.red,
+    ["yellow", "orange"].includes(subWeatherMinLevel) && CHANNELS.weather,
+    subFireBan && CHANNELS.burnBan,
+  ].filter(Boolean);
+}
+
+function getChannelIssues(settings, { channels }) {
+  const blockedIssues = getChannelsInUse(settings)
+    .filter(({ id }) => channels.find((other) => other.id === id)?.isBlocked)
+    .map(({ id }) => ({ type: "channel", channelId: id, effect: "missed" }));
+  const vmaChannel = channels.find(({ id }) => id === CHANNELS.vma.id);
+  const isSilencedByDnd =
+    settings.subVma &&
+    vmaChannel?.isBlocked === false &&
+    !vmaChannel.canBypassDnd;
+  return [
+    ...blockedIssues,
+    isSilencedByDnd && { type: "dnd", channelId: vmaChannel.id, effect: null },
+  ];
+}
+
+const EFFECTS_BY_SEVERITY = ["missed", "late", "foregroundOnly"];
+
+/**
+ * Returns what stands between a warning and this phone: `issues` (`{ type, effect, channelId }`),
+ * worst first, and `state`, which is "off", "loading", "ok" or the worst issue's effect.
+ * `datasetState` is the result of useDatasetState for the warning datasets.
+ */
+export function getDeliveryStatus({
+  settings,
+  delivery,
+  datasetState,
+  hasMunicipality,
+  hasService,
+}) {
+  if (lacksPermission(delivery)) {
+    return { state: "off", issues: [{ type: delivery.permissionState }] };
+  }
+  if (getSubscribedTopics(settings).length === 0) {
+    return { state: "off", issues: [{ type: "subscriptions" }] };
+  }
+
+  const isDisconnected = ["offline", "relay", "source"].includes(datasetState);
+  const allIssues = [
+    isDisconnected && { type: datasetState, effect: "missed" },
+    !hasMunicipality && { type: "municipality", effect: "missed" },
+    ...getChannelIssues(settings, delivery),
+    delivery.serviceState === "failed" && { type: "service", effect: "late" },
+    delivery.isBatteryOptimized && { type: "battery", effect: "late" },
+    !hasService && { type: "ios", effect: "foregroundOnly" },
+  ].filter(Boolean);
+  const issues = [...EFFECTS_BY_SEVERITY, null].flatMap((effect) =>
+    allIssues.filter((issue) => issue.effect === effect),
+  );
+
+  const isLoading =
+    datasetState === "loading" || delivery.permissionState === null;
+  return { state: issues[0]?.effect ?? (isLoading ? "loading" : "ok"), issues };
+}
