@@ -1,3 +1,4 @@
+import { createFireRiskSource } from "./fireRisk/index.js";
 import { createNewsSource } from "./news/index.js";
 import { createPoliceSource } from "./police/index.js";
 import { createSheltersSource } from "./shelters/index.js";
@@ -12,6 +13,7 @@ const SOURCE_TABLE = [
   { createSource: createWeatherSource, isCritical: true },
   { createSource: createTrafficSource, isCritical: false },
   { createSource: createPoliceSource, isCritical: false },
+  { createSource: createFireRiskSource, isCritical: false },
   { createSource: createSheltersSource, isCritical: false },
 ];
 
