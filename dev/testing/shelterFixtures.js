@@ -1,4 +1,5 @@
 import { encodeShelterRegister } from "@vardkase/domain/shelters/encodeRegister.js";
+import { getDistanceMeters } from "@vardkase/domain/shelters/nearest.js";
 import { parseShelterRegister } from "@vardkase/domain/shelters/register.js";
 
 const DEFAULT_SHELTER = {
@@ -24,4 +25,21 @@ export function createShelterPayload(shelters) {
 /** As createShelterPayload, but parsed, as the app's store holds it. */
 export function createShelterRegister(shelters) {
   return parseShelterRegister(createShelterPayload(shelters));
+}
+
+/** The plain way to the nearest shelters, for comparison: compute every distance, then sort. */
+export function findNearestByBruteForce(shelters, position, count = 50) {
+  return shelters
+    .map((shelter) => ({
+      shelter,
+      meters: getDistanceMeters(position, shelter),
+    }))
+    .sort(
+      (first, second) =>
+        first.meters - second.meters ||
+        second.shelter.capacity - first.shelter.capacity ||
+        (first.shelter.id < second.shelter.id ? -1 : 1),
+    )
+    .slice(0, count)
+    .map(({ shelter }) => shelter);
 }

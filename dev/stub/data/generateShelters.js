@@ -1,8 +1,7 @@
 import { createBoundaries } from "@vardkase/domain/boundaries.js";
 import boundariesFile from "@vardkase/domain/data/boundaries.json" with { type: "json" };
 import { MUNICIPALITIES } from "@vardkase/domain/municipalities.js";
-import { uniformFloat64 } from "pure-rand/distribution/uniformFloat64";
-import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
+import { createRandom } from "./random.js";
 import { createStreetNames } from "./streetNames.js";
 
 export const FULL_SHELTER_COUNT = 63_300;
@@ -33,11 +32,6 @@ const CITY_WEIGHTS = {
 const TOWN_WEIGHT = 148;
 const SHELTERS_PER_STREET = 4;
 const KM_PER_DEGREE = 111.2;
-
-function createRandom(seed) {
-  const generator = xoroshiro128plus(seed);
-  return () => uniformFloat64(generator);
-}
 
 function offsetPosition({ lat, lon }, distanceKm, angle) {
   const degrees = distanceKm / KM_PER_DEGREE;
