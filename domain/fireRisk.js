@@ -1,4 +1,5 @@
 import { parseFeedItems } from "./feedItem.js";
+import { parseIsoTimestamp } from "./isoTimestamp.js";
 import { addDays, DAY_MS, getStockholmDate, HOUR_MS } from "./time.js";
 
 /*
@@ -53,9 +54,11 @@ function getLatestBurnBan({ fireRisk, confirmedAt, change }) {
     fireRisk ? Date.parse(fireRisk.fetchedAt) : 0,
     confirmedAt ?? 0,
   );
-  if (change && (!fireRisk || Date.parse(change.publishedAt) > checkedAt)) {
+  if (change && Date.parse(change.publishedAt) > checkedAt) {
     return {
-      status: change.burnBan,
+      status: BURN_BAN_STATUSES.includes(change.burnBan)
+        ? change.burnBan
+        : "unknown",
       details: {
         statusText: change.title,
         description: change.body,
@@ -95,6 +98,17 @@ function isForecastDay(day) {
   );
 }
 
+function isOptionalTimestamp(value) {
+  return (value ?? null) === null || parseIsoTimestamp(value) !== null;
+}
+
+function areBurnBanDetails(details) {
+  return (
+    Object.values(details).every((text) => typeof (text ?? "") === "string") &&
+    isOptionalTimestamp(details.startsAt)
+  );
+}
+
 /** Returns `json` if it is the FireRisk of `municipalityCode`, and throws otherwise. */
 export function parseFireRisk(json, municipalityCode) {
   const isValid =
@@ -102,8 +116,9 @@ export function parseFireRisk(json, municipalityCode) {
     Array.isArray(json.days) &&
     json.days.every(isForecastDay) &&
     BURN_BAN_STATUSES.includes(json.burnBan) &&
-    typeof json.fetchedAt === "string" &&
-    !Number.isNaN(Date.parse(json.fetchedAt));
+    areBurnBanDetails(json.burnBanDetails ?? {}) &&
+    isOptionalTimestamp(json.forecastIssuedAt) &&
+    parseIsoTimestamp(json.fetchedAt) !== null;
   if (!isValid) {
     throw new Error(`Expected a FireRisk for municipality ${municipalityCode}`);
   }

@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@vardkase/domain/time.js";
 import { SourceError } from "../../SourceError.js";
 
 const REQUEST_INTERVAL_MS = SECOND_MS;
-const MAX_QUEUE_DELAY_MS = 5 * SECOND_MS;
+const MAX_QUEUE_DELAY_MS = 3 * SECOND_MS;
 const FAILURE_CACHE_MS = MINUTE_MS;
 
 /**

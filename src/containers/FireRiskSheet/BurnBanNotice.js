@@ -46,32 +46,17 @@ function formatDecision({ authority, startsAt }, now, t) {
   );
 }
 
-/** The authority's own words. Its status text is left out where it repeats `title`. */
-function AuthorityText({ details, title, color }) {
-  const { t } = useTranslation();
-  const now = useNow();
-  const decision = formatDecision(details, now, t);
-  const paragraphs = [details.statusText, details.description].filter(
-    (text) => text && text !== title,
-  );
+function SourceText({ children }) {
+  if (!children) return null;
   return (
-    <>
-      {decision !== "" && (
-        <Text variant="secondary" color={color}>
-          {decision}
-        </Text>
-      )}
-      {paragraphs.length > 0 && (
-        <Text
-          selectable
-          variant="note"
-          color="onSurface"
-          accessibilityLanguage="sv"
-        >
-          {paragraphs.join("\n")}
-        </Text>
-      )}
-    </>
+    <Text
+      selectable
+      variant="note"
+      color="onSurface"
+      accessibilityLanguage="sv"
+    >
+      {children}
+    </Text>
   );
 }
 
@@ -86,9 +71,10 @@ export default function BurnBanNotice({ burnBan }) {
   const { icon, fill, color } = APPEARANCE_BY_STATUS[status];
   const isBan = status === "ban" || status === "relaxed";
   const title =
-    isBan && details && i18n.language === "sv"
-      ? details.statusText
-      : t(`fire.ban.${status}.title`);
+    (isBan && i18n.language === "sv" && details?.statusText) ||
+    t(`fire.ban.${status}.title`);
+  const decision = isBan && details ? formatDecision(details, now, t) : "";
+  const isStatusTextShown = status !== "none" && details?.statusText !== title;
 
   return (
     <View
@@ -105,9 +91,13 @@ export default function BurnBanNotice({ burnBan }) {
             {t(`fire.ban.${status}.advice`)}
           </Text>
         )}
-        {details && status !== "none" && (
-          <AuthorityText details={details} title={title} color={color} />
+        {decision !== "" && (
+          <Text variant="secondary" color={color}>
+            {decision}
+          </Text>
         )}
+        {isStatusTextShown && <SourceText>{details?.statusText}</SourceText>}
+        <SourceText>{details?.description}</SourceText>
         {status !== "unknown" && (
           <Text
             variant="secondary"
