@@ -22,9 +22,14 @@ export function createRoadSection(lines) {
   return { ...geometry, bbox: getBbox(geometry) };
 }
 
+/** Returns the road section of a traffic item, else its point, else null. */
+export function getRoadGeometry(item) {
+  return item.roadSection ?? item.geometry;
+}
+
 /** Returns the great-circle distance in metres from `{ lat, lon }` to the nearest point of a traffic item's road section, or null if it has no geometry. */
 export function getRoadDistanceMeters(item, { lat, lon }) {
-  const geometry = item.roadSection ?? item.geometry;
+  const geometry = getRoadGeometry(item);
   if (!geometry) return null;
 
   // The ruler's flat projection only selects the nearest point.

@@ -1,3 +1,4 @@
+import { compareByUpdatedAt } from "@vardkase/domain/feedItem.js";
 import { MINUTE_MS } from "@vardkase/domain/time.js";
 import { SourceError } from "../../SourceError.js";
 import { deduplicateBy } from "../shared/records.js";
@@ -15,7 +16,7 @@ const MAX_PAGE_COUNT = 20;
 export function createTrafficSource({ config, boundaries }) {
   const {
     trafikverketApiKey: apiKey,
-    trafikverketSchemaVersion: schemaVersion = "1.6",
+    trafikverketSchemaVersion: schemaVersion,
   } = config;
 
   function createRefusalError(errorMessage, { status, retryAfterMs }) {
@@ -77,7 +78,8 @@ export function createTrafficSource({ config, boundaries }) {
       "id",
     )
       .map((entry) => entry.item)
-      .filter((item) => item !== null);
+      .filter((item) => item !== null)
+      .sort(compareByUpdatedAt);
     return {
       payload: { items },
       state: null,

@@ -1,0 +1,107 @@
+import { getRoadDistanceMeters } from "@vardkase/domain/roadSection.js";
+import { isRoadClosed } from "@vardkase/domain/traffic.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Badge from "~/components/Badge";
+import Card from "~/components/Card";
+import IconTile from "~/components/IconTile";
+import Text from "~/components/Text";
+import ItemBadges from "~/containers/ItemBadges";
+import { useHasLargeText } from "~/hooks/useHasLargeText";
+import { useNow } from "~/hooks/useNow";
+import { useOpenItem } from "~/hooks/useOpenItem";
+import {
+  formatDistance,
+  formatMunicipalities,
+  formatValidity,
+} from "~/i18n/format";
+import { getItemIcon } from "~/lib/itemPresentation";
+
+const EMPHASIZED_ICON_PALETTE = { fill: "primary", color: "onPrimary" };
+
+/** Coloured like the road's sign: green for a European route and blue for any other. */
+function RoadBadge({ roadNumber }) {
+  const fill = roadNumber.startsWith("E") ? "success" : "primary";
+  return <Badge label={roadNumber} fill={fill} color="surface" />;
+}
+
+/** One traffic item: kind, road, distance from `origin`, location and validity. Opens Item detail. */
+export default function TrafficCard({ item, origin }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const openItem = useOpenItem();
+  const hasLargeText = useHasLargeText();
+  const isAccident = item.kind === "accident";
+  const distanceMeters =
+    origin && !item.isNationwide ? getRoadDistanceMeters(item, origin) : null;
+  const location = item.areaLabel ?? formatMunicipalities(item, t);
+  const validity = formatValidity(item, now, t);
+
+  return (
+    <Card
+      accessibilityHint={t("common.openDetailHint")}
+      contentStyle={styles.card}
+      testID="traffic-card"
+      onPress={() => openItem(item)}
+    >
+      {!hasLargeText && (
+        <IconTile
+          name={getItemIcon(item)}
+          {...(isAccident && EMPHASIZED_ICON_PALETTE)}
+        />
+      )}
+      <View style={styles.texts}>
+        <View style={[styles.topLine, !hasLargeText && styles.sideBySide]}>
+          <View style={styles.heading}>
+            <Text variant="cardTitle" style={styles.title}>
+              {/* A disruption has no kind of its own, so Trafikverket's title names it. */}
+              {t(`traffic.kind.${item.kind}`, { defaultValue: item.title })}
+            </Text>
+            {item.roadNumber !== null && (
+              <RoadBadge roadNumber={item.roadNumber} />
+            )}
+            {isAccident && isRoadClosed(item) && (
+              <Badge icon="minus-circle" label={t("traffic.kind.closure")} />
+            )}
+            {item.plannedClosure && (
+              <Badge
+                icon="calendar-clock"
+                label={t("traffic.facts.plannedClosure")}
+              />
+            )}
+            <ItemBadges item={item} />
+          </View>
+          {distanceMeters !== null && (
+            <Text variant="label">{formatDistance(distanceMeters, t)}</Text>
+          )}
+        </View>
+        {location && (
+          <Text variant="note" color="onSurface" accessibilityLanguage="sv">
+            {location}
+          </Text>
+        )}
+        {item.kind === "disruption" && item.body !== "" && (
+          <Text variant="note" numberOfLines={2} accessibilityLanguage="sv">
+            {item.body}
+          </Text>
+        )}
+        {validity && <Text variant="secondary">{validity}</Text>}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", gap: 12, paddingVertical: 14 },
+  texts: { flex: 1, gap: 4 },
+  topLine: { rowGap: 4, columnGap: 12 },
+  sideBySide: { flexDirection: "row", justifyContent: "space-between" },
+  heading: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: 4,
+    columnGap: 8,
+  },
+  title: { flexShrink: 1 },
+});
