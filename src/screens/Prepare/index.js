@@ -1,4 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import IconButton from "~/components/IconButton";
 import ListRow from "~/components/ListRow";
 import RowCard from "~/components/RowCard";
 import Screen from "~/components/Screen";
@@ -21,9 +23,32 @@ export default function Prepare({ navigation }) {
     isChecklistCounted(checklist, household),
   );
   const summary = summarizeProgress(countedChecklists, progress);
+  const openSignals = () => navigation.navigate("Signals");
+
+  // The checklists fill the first screen, and these two are needed in a hurry.
+  const actions = (
+    <View style={styles.actions}>
+      <IconButton
+        icon="bullhorn-outline"
+        label={t("signals.title")}
+        color="onHeader"
+        onPress={openSignals}
+      />
+      <IconButton
+        icon="phone-outline"
+        label={t("prepare.numbers.title")}
+        color="onHeader"
+        onPress={() => navigation.navigate("ImportantNumbers")}
+      />
+    </View>
+  );
 
   return (
-    <Screen title={t("common.tab.Prepare")} testID="prepare-screen">
+    <Screen
+      title={t("common.tab.Prepare")}
+      actions={actions}
+      testID="prepare-screen"
+    >
       <ScrollContent hero={<OverviewHero summary={summary} />}>
         <RowCard>
           {CHECKLISTS.map((checklist) => (
@@ -37,7 +62,7 @@ export default function Prepare({ navigation }) {
             icon="bullhorn-outline"
             title={t("signals.title")}
             description={t("signals.description")}
-            onPress={() => navigation.navigate("Signals")}
+            onPress={openSignals}
           />
           <NumbersRow />
         </RowCard>
@@ -47,3 +72,5 @@ export default function Prepare({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexDirection: "row" } });
