@@ -48,9 +48,10 @@ export function appliesToCounty(item, countyCode) {
   );
 }
 
-/** Sort comparator: newest `updatedAt` first. */
+/** Sort comparator: newest `updatedAt` first. Times are UTC, so they sort as text, without parsing. */
 export function compareByUpdatedAt(first, second) {
-  return Date.parse(second.updatedAt) - Date.parse(first.updatedAt);
+  if (first.updatedAt === second.updatedAt) return 0;
+  return first.updatedAt > second.updatedAt ? -1 : 1;
 }
 
 /** Sort comparator: highest level first, then newest `updatedAt`. */

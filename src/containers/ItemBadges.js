@@ -1,4 +1,5 @@
 import { isUpcoming } from "@vardkase/domain/feedItem.js";
+import { isRoadClosed } from "@vardkase/domain/traffic.js";
 import { useTranslation } from "react-i18next";
 import Badge from "~/components/Badge";
 import LevelBadge from "~/components/LevelBadge";
@@ -26,6 +27,9 @@ export default function ItemBadges({ item }) {
       {isEnded && <Badge icon="check" label={t("common.badge.ended")} />}
       {isMessage && !isEnded && (
         <Badge icon="information" label={t("common.badge.message")} />
+      )}
+      {item.kind === "accident" && isRoadClosed(item) && (
+        <Badge icon="minus-circle" label={t("traffic.kind.closure")} />
       )}
       {isPlanned && (
         <Badge icon="calendar-clock" label={t("common.badge.planned")} />

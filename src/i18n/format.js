@@ -57,7 +57,14 @@ export function formatValidity({ validFrom, validTo }, now, t) {
   if (validFrom === null && validTo === null) return null;
   const from = validFrom && formatDayAndTime(validFrom, now, t);
   const to = validTo && formatDayAndTime(validTo, now, t);
-  if (from && to) return capitalizeFirst(`${from} – ${to}`);
+  if (from && to) {
+    const endsAt = Date.parse(validTo);
+    const isOneDay =
+      getStockholmDate(Date.parse(validFrom)) === getStockholmDate(endsAt);
+    return capitalizeFirst(
+      isOneDay ? `${from}–${getStockholmTime(endsAt)}` : `${from} – ${to}`,
+    );
+  }
   return from
     ? t("common.time.fromOnwards", { from })
     : t("common.time.until", { to });
@@ -100,7 +107,8 @@ export function formatArea(item, t) {
     item.translations[t("common.languageCode")]?.areaLabel ||
     item.areaLabel ||
     formatMunicipalities(item, t);
-  return joinFacts([item.roadNumber, areaName]);
+  const startsWithRoad = areaName?.startsWith(`${item.roadNumber} `);
+  return joinFacts([!startsWithRoad && item.roadNumber, areaName]);
 }
 
 /** Joins the non-empty `facts` into one line. */

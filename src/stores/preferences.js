@@ -1,3 +1,4 @@
+import { DEFAULT_TRAFFIC_RADIUS_KM } from "@vardkase/domain/traffic.js";
 import { createStore } from "zustand";
 import { persist } from "zustand/middleware";
 
@@ -5,7 +6,7 @@ const DEFAULT_PREFERENCES = {
   // "county" or "country"
   feedScope: "county",
   // null means the whole country
-  trafficRadiusKm: 25,
+  trafficRadiusKm: DEFAULT_TRAFFIC_RADIUS_KM,
   mapLayers: {
     fireRisk: false,
     warnings: true,

@@ -31,7 +31,7 @@ test("shows the text, validity, area, source and times", async () => {
   for (const text of [
     "Snöfall",
     /Upp till 30 cm snö\./,
-    "I dag 13:32 – i dag 20:32",
+    "I dag 13:32–20:32",
     "Medelpads kust",
     "Källa: SMHI",
     "Publicerat 13:32 · Uppdaterat 14:32",
