@@ -4,12 +4,14 @@ import { StyleSheet, View } from "react-native";
 import ListRow from "~/components/ListRow";
 import ProgressBar from "~/components/ProgressBar";
 import Text from "~/components/Text";
+import { useHasLargeText } from "~/hooks/useHasLargeText";
 import { usePreparedness } from "~/hooks/usePreparedness";
 import { isChecklistCounted, summarizeProgress } from "~/preparedness/progress";
 
 export default function ChecklistRow({ checklist }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { progress, household } = usePreparedness();
   const summary = summarizeProgress([checklist], progress);
   const title = t(`checklists.list.${checklist.id}.title`);
@@ -32,8 +34,8 @@ export default function ChecklistRow({ checklist }) {
 
   return (
     <ListRow {...rowProps}>
-      <View style={styles.titleLine}>
-        <Text variant="cardTitle" style={styles.title}>
+      <View style={!hasLargeText && styles.titleLine}>
+        <Text variant="cardTitle" style={!hasLargeText && styles.title}>
           {title}
         </Text>
         <Text variant="secondary">{t("prepare.fraction", summary)}</Text>
@@ -41,17 +43,14 @@ export default function ChecklistRow({ checklist }) {
       <ProgressBar
         ratio={summary.ratio}
         color={summary.isComplete ? "success" : "primary"}
+        style={styles.bar}
       />
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  titleLine: {
-    flexDirection: "row",
-    alignItems: "baseline",
-    gap: 8,
-    marginBottom: 8,
-  },
+  titleLine: { flexDirection: "row", alignItems: "baseline", gap: 8 },
   title: { flex: 1 },
+  bar: { marginTop: 8 },
 });

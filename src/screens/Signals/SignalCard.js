@@ -4,12 +4,14 @@ import { StyleSheet, View } from "react-native";
 import Card from "~/components/Card";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
+import { useHasLargeText } from "~/hooks/useHasLargeText";
 import SignalTimeline from "./SignalTimeline";
 
 /** A signal's pattern, meaning and what to do. The card opens the signal's guide, if it has one. */
 export default function SignalCard({ signal }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { id, guideId, toneSeconds, silenceSeconds, durationSeconds } = signal;
   const guideProps = guideId && {
     accessibilityHint: t("signals.guideHint"),
@@ -26,7 +28,9 @@ export default function SignalCard({ signal }) {
         <Text isHeading variant="title" style={styles.title}>
           {t(`signals.signal.${id}.name`)}
         </Text>
-        {guideId && <Icon name="chevron-right" color="onSurfaceVariant" />}
+        {guideId && !hasLargeText && (
+          <Icon name="chevron-right" color="onSurfaceVariant" />
+        )}
       </View>
       <Text variant="note">{t(`signals.signal.${id}.meaning`)}</Text>
       <Text variant="cardTitle">{t(`signals.signal.${id}.action`)}</Text>
