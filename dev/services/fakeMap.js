@@ -1,3 +1,4 @@
-export function createFakeMap() {
-  return {};
+/** `Renderer` stands in for Google's map. Without one, the app behaves as a build with no key. */
+export function createFakeMap({ Renderer = null } = {}) {
+  return { Renderer };
 }

@@ -1,5 +1,192 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import IconButton from "~/components/IconButton";
 import Screen from "~/components/Screen";
+import FireRiskSheet from "~/containers/FireRiskSheet";
+import MapCredit from "~/containers/Map/MapCredit";
+import { getItemDatasetName } from "~/lib/itemPresentation";
+import {
+  expandCluster,
+  findAreaItemsAt,
+  findAreaItemsInView,
+} from "~/map/hitTest";
+import { isPointItem } from "~/map/itemGeometry";
+import { findLandMunicipalityCode } from "~/map/land";
+import { createOverlays } from "~/map/overlays";
+import BottomBar from "./BottomBar";
+import LayerChips from "./LayerChips";
+import LegendSheet from "./LegendSheet";
+import MapStatus from "./MapStatus";
+import MemberListSheet from "./MemberListSheet";
+import MemberSheet from "./MemberSheet";
+import ViewListSheet from "./ViewListSheet";
+import { useFocusRequest } from "./useFocusRequest";
+import { useLayers } from "./useLayers";
+import { useMapData } from "./useMapData";
+import { useRenderer } from "./useRenderer";
+import { useViewport } from "./useViewport";
+import { useVisiblePosition } from "./useVisiblePosition";
+
+const NO_SELECTION = {};
+
+function createSelection(member) {
+  return member.kind
+    ? { datasetName: getItemDatasetName(member), incidentId: member.incidentId }
+    : { shelterId: member.id };
+}
 
 export default function MapScreen() {
-  return <Screen title="" />;
+  const { t } = useTranslation();
+  const { Renderer, rendererProps, isSimplified, retryLoad } = useRenderer();
+  const { viewport, moveTo, handleLayout } = useViewport();
+  const { layers, setLayer } = useLayers();
+  const [selection, setSelection] = useState(NO_SELECTION);
+  const [sheet, setSheet] = useState(null);
+  const position = useVisiblePosition();
+  const data = useMapData(layers, selection);
+  useFocusRequest({ setLayer, setSelection, moveTo });
+
+  const overlays = useMemo(
+    () => createOverlays({ ...data, viewport, position }),
+    [data, viewport, position],
+  );
+  const areaItemsInView = useMemo(
+    () =>
+      findAreaItemsInView(overlays.areas, viewport).filter(
+        (item) => !isPointItem(item),
+      ),
+    [overlays, viewport],
+  );
+  const closeSheet = () => setSheet(null);
+
+  function openMember(member) {
+    setSelection(createSelection(member));
+    setSheet({ type: "member" });
+  }
+
+  function openFireRisk(municipalityCode) {
+    setSheet({ type: "fireRisk", municipalityCode });
+  }
+
+  function openAreas(items) {
+    if (items.length === 1) openMember(items[0]);
+    if (items.length > 1) setSheet({ type: "areas", items });
+  }
+
+  function handleMapPress(point) {
+    setSelection(NO_SELECTION);
+    if (layers.fireRisk) openFireRisk(findLandMunicipalityCode(point));
+    else openAreas(findAreaItemsAt(overlays.areas, point, viewport.zoom));
+  }
+
+  function handleMarkerPress({ member, cluster }) {
+    if (member) return openMember(member);
+    const { camera, members } = expandCluster(cluster, viewport);
+    return camera ? moveTo(camera) : setSheet({ type: "cluster", members });
+  }
+
+  function toggleLayer(name) {
+    setSelection(NO_SELECTION);
+    setLayer(name, !layers[name]);
+  }
+
+  const sheetProps = { position, onDismiss: closeSheet };
+  const listProps = { ...sheetProps, onSelectShelter: openMember };
+  const actions = (
+    <View style={styles.actions}>
+      <IconButton
+        icon="format-list-bulleted"
+        label={t("map.list.open")}
+        color="onHeader"
+        onPress={() => setSheet({ type: "list" })}
+      />
+      <IconButton
+        icon="information-outline"
+        label={t("map.legend.title")}
+        color="onHeader"
+        onPress={() => setSheet({ type: "legend" })}
+      />
+    </View>
+  );
+
+  return (
+    <Screen title={t("common.tab.Map")} actions={actions} testID="map-screen">
+      <View style={styles.map} onLayout={handleLayout}>
+        <Renderer
+          {...rendererProps}
+          viewport={viewport}
+          overlays={overlays}
+          onCameraChange={moveTo}
+          onMapPress={handleMapPress}
+          onMarkerPress={handleMarkerPress}
+        />
+        <View style={styles.controls}>
+          <LayerChips layers={layers} onToggle={toggleLayer} />
+          <MapStatus
+            layers={layers}
+            areaItems={areaItemsInView}
+            onOpenAreas={openAreas}
+          />
+          <BottomBar
+            viewport={viewport}
+            fireRiskIndexes={data.fireRiskIndexes}
+            isSimplified={isSimplified}
+            onMove={moveTo}
+            onOpenLegend={() => setSheet({ type: "legend" })}
+          />
+        </View>
+        {(isSimplified || layers.fireRisk) && <MapCredit />}
+      </View>
+
+      {sheet?.type === "member" && data.selectedMember && (
+        <MemberSheet member={data.selectedMember} {...sheetProps} />
+      )}
+      {sheet?.type === "areas" && (
+        <MemberListSheet
+          title={t("map.areasTitle")}
+          members={areaItemsInView.filter(({ incidentId }) =>
+            sheet.items.some((item) => item.incidentId === incidentId),
+          )}
+          {...listProps}
+        />
+      )}
+      {sheet?.type === "cluster" && (
+        <MemberListSheet
+          title={t("map.clusterTitle", { count: sheet.members.length })}
+          members={sheet.members}
+          {...listProps}
+        />
+      )}
+      {sheet?.type === "list" && (
+        <ViewListSheet
+          viewport={viewport}
+          layers={layers}
+          data={data}
+          areaItems={areaItemsInView}
+          onSelectMunicipality={openFireRisk}
+          {...listProps}
+        />
+      )}
+      {sheet?.type === "fireRisk" && (
+        <FireRiskSheet
+          municipalityCode={sheet.municipalityCode}
+          onDismiss={closeSheet}
+        />
+      )}
+      {sheet?.type === "legend" && (
+        <LegendSheet
+          isSimplified={isSimplified}
+          onRetry={retryLoad}
+          onDismiss={closeSheet}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row" },
+  map: { flex: 1, overflow: "hidden" },
+  controls: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+});

@@ -1,0 +1,90 @@
+import { useEffect, useRef, useState } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import {
+  createProjection,
+  OVERSCAN_RATIO,
+  panViewport,
+  scaleViewport,
+} from "~/map/viewport";
+
+const MAX_ZOOM_DRIFT = 0.5;
+const MAX_TAP_DISTANCE_DP = 10;
+
+/** Returns the move and scale that make a picture of `viewport` look as it would from `camera`. */
+function getDrift(viewport, camera) {
+  const center = createProjection({ ...viewport, ...camera })(
+    viewport.lon,
+    viewport.lat,
+  );
+  return {
+    x: center.x - viewport.width / 2,
+    y: center.y - viewport.height / 2,
+    zoom: camera.zoom - viewport.zoom,
+  };
+}
+
+function isPastOverscan(viewport, { x, y, zoom }) {
+  return (
+    Math.abs(x) > viewport.width * OVERSCAN_RATIO ||
+    Math.abs(y) > viewport.height * OVERSCAN_RATIO ||
+    Math.abs(zoom) > MAX_ZOOM_DRIFT
+  );
+}
+
+/**
+ * Returns the pan, pinch and tap `gesture`, and the `transform` of the picture. A gesture only moves
+ * the picture; `onCameraChange` redraws it when its edge would show and when the gesture ends.
+ */
+export function useMapGesture({ viewport, onCameraChange, onTap }) {
+  const [gestureCamera, setGestureCamera] = useState(null);
+  // Several events can arrive between two renders.
+  const latestViewport = useRef(viewport);
+
+  useEffect(() => {
+    if (gestureCamera === null) latestViewport.current = viewport;
+  }, [viewport, gestureCamera]);
+
+  function moveCamera(camera) {
+    latestViewport.current = { ...viewport, ...camera };
+    setGestureCamera(camera);
+    if (isPastOverscan(viewport, getDrift(viewport, camera)))
+      onCameraChange(camera);
+  }
+
+  function endGesture() {
+    const { lat, lon, zoom } = latestViewport.current;
+    onCameraChange({ lat, lon, zoom });
+    setGestureCamera(null);
+  }
+
+  const pan = Gesture.Pan()
+    .withTestId("map-pan")
+    .runOnJS(true)
+    .averageTouches(true)
+    .onChange(({ changeX: x, changeY: y }) =>
+      moveCamera(panViewport(latestViewport.current, { x, y })),
+    )
+    .onEnd(endGesture);
+  const pinch = Gesture.Pinch()
+    .withTestId("map-pinch")
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX: x, focalY: y }) =>
+      moveCamera(scaleViewport(latestViewport.current, scaleChange, { x, y })),
+    )
+    .onEnd(endGesture);
+  const tap = Gesture.Tap()
+    .withTestId("map-tap")
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE_DP)
+    .onStart(({ x, y }) => onTap({ x, y }));
+
+  const drift = getDrift(viewport, gestureCamera ?? viewport);
+  return {
+    gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
+    transform: [
+      { translateX: drift.x },
+      { translateY: drift.y },
+      { scale: 2 ** drift.zoom },
+    ],
+  };
+}

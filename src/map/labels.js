@@ -1,0 +1,77 @@
+import { getTowns } from "./land";
+import { CLUSTER_SIZE } from "./pins";
+import { createProjection, getViewportBbox, isInBbox } from "./viewport";
+
+export const LABEL_FONT_SIZE = 12;
+
+const CHARACTER_WIDTH = 0.6 * LABEL_FONT_SIZE;
+const LABEL_HEIGHT = 16;
+// One town is considered for each square of this side, which keeps the density even at every zoom.
+const TOWN_SPACING_DP = 64;
+const MIN_ADDRESS_ZOOM = 15.5;
+const PIN_CLEARANCE = CLUSTER_SIZE / 2 + 1;
+
+function doBoxesOverlap(first, second) {
+  return (
+    2 * Math.abs(first.x - second.x) < first.width + second.width &&
+    2 * Math.abs(first.y - second.y) < first.height + second.height
+  );
+}
+
+/** Returns the boxes that a label tries: on its point, then below, above and beside a pin there. */
+function getCandidateBoxes({ text, x, y }) {
+  const size = { width: text.length * CHARACTER_WIDTH, height: LABEL_HEIGHT };
+  const shiftX = PIN_CLEARANCE + size.width / 2;
+  const shiftY = PIN_CLEARANCE + size.height / 2;
+  return [
+    [0, 0],
+    [0, shiftY],
+    [0, -shiftY],
+    [shiftX, 0],
+    [-shiftX, 0],
+  ].map((shift) => ({ x: x + shift[0], y: y + shift[1], ...size }));
+}
+
+function selectTowns(viewport, project) {
+  const bbox = getViewportBbox(viewport);
+  const towns = [];
+  const isCrowded = ({ x, y }) =>
+    towns.some(
+      (town) =>
+        Math.abs(town.x - x) < TOWN_SPACING_DP &&
+        Math.abs(town.y - y) < TOWN_SPACING_DP,
+    );
+  for (const town of getTowns()) {
+    if (!isInBbox(town[1], town[2], bbox)) continue;
+    const point = project(town[1], town[2]);
+    if (!isCrowded(point)) towns.push({ text: town[0], ...point });
+  }
+  return towns;
+}
+
+/**
+ * Returns `{ text, x, y }` for the names that fit in `viewport` clear of `markers` and each other:
+ * towns and, in place of street names, the addresses of shelters.
+ */
+export function createLabels(viewport, markers) {
+  const project = createProjection(viewport);
+  const pins = markers.map(({ lon, lat, member }) => ({
+    ...project(lon, lat),
+    width: CLUSTER_SIZE,
+    height: CLUSTER_SIZE,
+    text: member?.address,
+  }));
+  const addresses =
+    viewport.zoom >= MIN_ADDRESS_ZOOM ? pins.filter(({ text }) => text) : [];
+  const occupiedBoxes = [...pins];
+
+  return [...addresses, ...selectTowns(viewport, project)].flatMap((label) => {
+    const box = getCandidateBoxes(label).find(
+      (candidate) =>
+        !occupiedBoxes.some((other) => doBoxesOverlap(candidate, other)),
+    );
+    if (!box) return [];
+    occupiedBoxes.push(box);
+    return { text: label.text, x: box.x, y: box.y };
+  });
+}

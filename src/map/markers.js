@@ -1,0 +1,121 @@
+import { clusterPoints } from "./clusters";
+import { getItemPosition } from "./itemGeometry";
+import { CLUSTER_SIZE, PIN_TYPES } from "./pins";
+import {
+  addOverscan,
+  createProjection,
+  getViewportBbox,
+  unprojectPoint,
+} from "./viewport";
+
+// A marker is `{ key, layer, count, lat, lon }`, with `cluster` if `count` is over 1, and
+// otherwise with `member` and `type`, a key of PIN_TYPES.
+
+// Leaves room for the position and the selection within 200 native markers.
+const MAX_MARKER_COUNT = 197;
+const RADIUS_GROWTH = 1.3;
+const MIN_SPACING_DP = CLUSTER_SIZE - 6;
+const MAX_SHIFT_DP = MIN_SPACING_DP + 1;
+const DIRECTION_COUNT = 8;
+
+// The shifts that a covered marker tries, the shortest first.
+const SHIFTS = [1 / 3, 2 / 3, 1].flatMap((share) =>
+  Array.from({ length: DIRECTION_COUNT }, (_, index) => {
+    const angle = Math.PI * (1 + (2 * index) / DIRECTION_COUNT);
+    const distance = share * MAX_SHIFT_DP;
+    return { x: distance * Math.cos(angle), y: distance * Math.sin(angle) };
+  }),
+);
+
+/** Clusters are wide far out, so that the warning areas under them stay visible. */
+function getClusterRadius(zoom) {
+  if (zoom >= 16) return 36;
+  return zoom >= 11 ? 64 : 88;
+}
+
+/** Returns the marker of one FeedItem or Shelter, at its own position. */
+export function createMemberMarker(member) {
+  const type = member.kind ?? "shelter";
+  const [lon, lat] = member.kind
+    ? getItemPosition(member)
+    : [member.lon, member.lat];
+  const { layer } = PIN_TYPES[type];
+  const key = `${type}:${member.id}`;
+  return { key, layer, type, member, count: 1, lat, lon };
+}
+
+function createMarker(cluster) {
+  const { pointSet, index, count, lat, lon } = cluster;
+  if (count === 1) return createMemberMarker(pointSet.getMember(index));
+  const { layer } = pointSet;
+  return { key: `${layer}:${index}:${count}`, layer, cluster, count, lat, lon };
+}
+
+function clusterWithinLimit(pointSets, { bbox, zoom, radius }) {
+  const clusters = pointSets.flatMap((pointSet) =>
+    clusterPoints(pointSet, { bbox, zoom, radius }),
+  );
+  return clusters.length <= MAX_MARKER_COUNT
+    ? clusters
+    : clusterWithinLimit(pointSets, {
+        bbox,
+        zoom,
+        radius: radius * RADIUS_GROWTH,
+      });
+}
+
+// The police give only a municipality's or a county's centre.
+function hasExactPosition({ count, layer }) {
+  return count === 1 && layer !== "police";
+}
+
+function isWithin(first, second, distance) {
+  const deltaX = first.x - second.x;
+  const deltaY = first.y - second.y;
+  return deltaX * deltaX + deltaY * deltaY < distance * distance;
+}
+
+function findFreePoint(point, occupiedPoints) {
+  const neighbors = occupiedPoints.filter((other) =>
+    isWithin(point, other, MIN_SPACING_DP + MAX_SHIFT_DP),
+  );
+  const isFree = (candidate) =>
+    !neighbors.some((other) => isWithin(candidate, other, MIN_SPACING_DP));
+  if (isFree(point)) return point;
+  return (
+    SHIFTS.map(({ x, y }) => ({ x: point.x + x, y: point.y + y })).find(
+      isFree,
+    ) ?? point
+  );
+}
+
+/** Every layer peaks in the town centre, so markers without an exact position move aside. */
+function separateMarkers(markers, fixedPositions, viewport) {
+  const project = createProjection(viewport);
+  const exactMarkers = markers.filter(hasExactPosition);
+  const occupiedPoints = [...fixedPositions, ...exactMarkers].map(
+    ({ lon, lat }) => project(lon, lat),
+  );
+  const movedMarkers = markers
+    .filter((marker) => !hasExactPosition(marker))
+    .map((marker) => {
+      const point = project(marker.lon, marker.lat);
+      const freePoint = findFreePoint(point, occupiedPoints);
+      occupiedPoints.push(freePoint);
+      return freePoint === point
+        ? marker
+        : { ...marker, ...unprojectPoint(viewport, freePoint) };
+    });
+  return [...movedMarkers, ...exactMarkers];
+}
+
+/** Returns the markers of `pointSets` in and around `viewport`, clear of `fixedPositions`. */
+export function createMarkers({ pointSets, viewport, fixedPositions }) {
+  const zoom = Math.floor(viewport.zoom);
+  const clusters = clusterWithinLimit(pointSets, {
+    bbox: getViewportBbox(addOverscan(viewport)),
+    zoom,
+    radius: getClusterRadius(zoom),
+  });
+  return separateMarkers(clusters.map(createMarker), fixedPositions, viewport);
+}

@@ -1,0 +1,63 @@
+import { getLevelRank } from "@vardkase/domain/levels.js";
+import { memo } from "react";
+import { Polygon, Polyline } from "react-native-maps";
+import { getFireRiskColors } from "~/theme/fireRiskColors";
+import { getAreaStyle, withOpacity } from "~/theme/mapColors";
+
+// Roads and names on the base map must show through the shading.
+const SHADING_OPACITY = 0.55;
+const NO_FORECAST_OPACITY = 0.25;
+
+// A shape is never tappable: on iOS its press has no coordinate. The screen hit-tests the map's press.
+const GoogleShape = memo(function GoogleShape({
+  shape,
+  fill,
+  stroke,
+  strokeWidth,
+  zIndex,
+}) {
+  const [coordinates, ...holes] = shape.rings.map((ring) =>
+    ring.map(([longitude, latitude]) => ({ latitude, longitude })),
+  );
+  const props = { coordinates, strokeColor: stroke, strokeWidth, zIndex };
+  return shape.isLine ? (
+    <Polyline {...props} tappable={false} />
+  ) : (
+    <Polygon {...props} tappable={false} holes={holes} fillColor={fill} />
+  );
+});
+
+function getShadingStyle(riskIndex) {
+  const opacity = riskIndex === null ? NO_FORECAST_OPACITY : SHADING_OPACITY;
+  const fill = withOpacity(getFireRiskColors(riskIndex).fill, opacity);
+  return { fill, stroke: fill, strokeWidth: 0 };
+}
+
+export default function GoogleShapes({ overlays: { shading, areas }, isDark }) {
+  const hasShading = shading.length > 0;
+  return (
+    <>
+      {shading.map(({ shape, riskIndex }) => (
+        <GoogleShape
+          key={shape.key}
+          shape={shape}
+          zIndex={0}
+          {...getShadingStyle(riskIndex)}
+        />
+      ))}
+      {areas.flatMap(({ item: { level }, shapes, isApproximate }) =>
+        shapes.map((shape) => (
+          <GoogleShape
+            key={shape.key}
+            shape={shape}
+            zIndex={1 + getLevelRank(level)}
+            {...getAreaStyle(
+              { level, isLine: shape.isLine, isApproximate },
+              { isDark, hasShading },
+            )}
+          />
+        )),
+      )}
+    </>
+  );
+}

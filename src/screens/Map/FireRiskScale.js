@@ -1,0 +1,72 @@
+import {
+  FIRE_RISK_INDEXES,
+  formatFireRiskIndex,
+} from "@vardkase/domain/fireRisk.js";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Text from "~/components/Text";
+import { createThemedStyles } from "~/theme";
+import { getFireRiskColors } from "~/theme/fireRiskColors";
+import { FLOATING_STYLE, MAX_FONT_SCALE } from "./floatingStyle";
+
+function Step({ index }) {
+  const styles = useStyles();
+  const { fill, text } = getFireRiskColors(index);
+  return (
+    <Text
+      variant="badge"
+      color={text}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.step, { backgroundColor: fill }]}
+    >
+      {formatFireRiskIndex(index)}
+    </Text>
+  );
+}
+
+/** The key to the fire risk shading. `indexByCode` has today's index, or null, for each municipality. */
+export default function FireRiskScale({ indexByCode }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const hasForecast = Object.values(indexByCode).some(
+    (index) => index !== null,
+  );
+  const context = hasForecast ? undefined : "noForecast";
+
+  return (
+    <View style={styles.card} testID="map-fire-scale">
+      <Text variant="badge" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {t("map.fireRisk.title", { context })}
+      </Text>
+      {hasForecast && (
+        <View aria-hidden style={styles.steps}>
+          {FIRE_RISK_INDEXES.map((index) => (
+            <Step key={index} index={index} />
+          ))}
+        </View>
+      )}
+      <Text
+        variant="badge"
+        weight="regular"
+        color="onSurfaceVariant"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {t("map.fireRisk.hint", { context })}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    ...FLOATING_STYLE,
+    maxWidth: "100%",
+    gap: 3,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: 14,
+    backgroundColor: colors.surface,
+  },
+  steps: { flexDirection: "row", borderRadius: 6, overflow: "hidden" },
+  step: { flex: 1, minWidth: 26, paddingVertical: 1, textAlign: "center" },
+}));

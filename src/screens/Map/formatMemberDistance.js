@@ -1,0 +1,18 @@
+import { getRoadDistanceMeters } from "@vardkase/domain/roadSection.js";
+import { getDistanceMeters } from "@vardkase/domain/shelters/nearest.js";
+import { formatDistance } from "~/i18n/format";
+
+function getMemberDistanceMeters(member, position) {
+  if (!member.kind) return getDistanceMeters(position, member);
+  return member.source === "traffic"
+    ? getRoadDistanceMeters(member, position)
+    : null;
+}
+
+/** Returns "6 km härifrån" for a shelter or a traffic item, whose positions are exact. Otherwise null. */
+export function formatMemberDistance(member, position, t) {
+  const meters = position && getMemberDistanceMeters(member, position);
+  return meters === null
+    ? null
+    : t("map.distance", { distance: formatDistance(meters, t) });
+}
