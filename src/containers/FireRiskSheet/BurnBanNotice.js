@@ -8,12 +8,7 @@ import Text from "~/components/Text";
 import { useHasLargeText } from "~/hooks/useHasLargeText";
 import { useLinks } from "~/hooks/useLinks";
 import { useNow } from "~/hooks/useNow";
-import {
-  capitalizeFirst,
-  formatDay,
-  formatDayAndTime,
-  joinFacts,
-} from "~/i18n/format";
+import { capitalizeFirst, formatDay, formatDayAndTime } from "~/i18n/format";
 import { CARD_RADIUS, useTheme } from "~/theme";
 
 const BAN_APPEARANCE = {
@@ -41,9 +36,8 @@ const APPEARANCE_BY_STATUS = {
 function formatDecision({ authority, startsAt }, now, t) {
   const startDay =
     startsAt && formatDay(getStockholmDate(Date.parse(startsAt)), now, t);
-  return capitalizeFirst(
-    joinFacts([authority, startDay && t("fire.ban.from", { day: startDay })]),
-  );
+  const start = startDay && t("fire.ban.from", { day: startDay });
+  return capitalizeFirst([authority, start].filter(Boolean).join(", "));
 }
 
 function SourceText({ children }) {
@@ -113,7 +107,7 @@ export default function BurnBanNotice({ burnBan }) {
           <Button
             accessibilityRole="link"
             palette={{ text: colors[color] }}
-            label={t("item.openSource", { host: getDisplayHost(details.url) })}
+            label={getDisplayHost(details.url)}
             trailingIcon="open-in-new"
             style={styles.link}
             onPress={() => openWebUrl(details.url)}

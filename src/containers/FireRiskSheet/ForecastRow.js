@@ -14,7 +14,7 @@ import { getFireRiskColors } from "~/theme/fireRiskColors";
 import FireRiskBadge from "./FireRiskBadge";
 
 const MIN_SCALED_WIDTH_FOR_METER = 370;
-const DATE_WIDTH = 98;
+const DATE_WIDTH = 102;
 
 function formatForecastDate(date, now, t) {
   const dayName =

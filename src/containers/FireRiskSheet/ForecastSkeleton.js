@@ -32,7 +32,7 @@ const useStyles = createThemedStyles((colors) => ({
   block: { borderRadius: 8, backgroundColor: colors.outlineVariant },
   notice: { height: 72, marginBottom: 4, borderRadius: CARD_RADIUS },
   row: { flexDirection: "row", alignItems: "center", gap: 10 },
-  date: { width: 78, height: 14, marginRight: 20 },
+  date: { width: 78, height: 14, marginRight: 24 },
   badge: { width: 34, height: 26 },
   label: { width: 110, height: 14 },
 }));

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
+import Text from "~/components/Text";
 import ConnectionBar from "~/containers/ConnectionBar";
 import { useDatasetState } from "~/hooks/useDatasetState";
 import { useFireRisk } from "~/hooks/useFireRisk";
@@ -28,6 +29,7 @@ function UnavailableForecast({ reason, onRetry }) {
 }
 
 export default function MunicipalityFireRisk({ municipalityCode }) {
+  const { t } = useTranslation();
   const { fireRisk, burnBan, isLoading, retry } = useFireRisk(municipalityCode);
   const datasetState = useDatasetState(DATASET_NAMES);
   const isDisconnected = ["offline", "relay"].includes(datasetState);
@@ -36,6 +38,11 @@ export default function MunicipalityFireRisk({ municipalityCode }) {
   return (
     <>
       {fireRisk && isDisconnected && <ConnectionBar names={DATASET_NAMES} />}
+      {fireRisk && datasetState === "source" && (
+        <Text variant="label" color="caution">
+          {t("common.sourceUnavailable")}
+        </Text>
+      )}
       <BurnBanNotice burnBan={burnBan} />
       {fireRisk ? (
         <Forecast fireRisk={fireRisk} />
