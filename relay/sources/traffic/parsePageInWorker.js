@@ -1,11 +1,9 @@
-import { once } from "node:events";
-import { Worker } from "node:worker_threads";
-import { SourceError } from "../../SourceError.js";
+import { runWorker } from "../shared/runWorker.js";
 
 const WORKER_URL = new URL("pageWorker.js", import.meta.url);
 
 /**
- * Parses the response `bytes` on another thread, because a national one would block VMAs for up to
+ * Parses the response `bytes` on another thread, because a national one would block VMAs for
  * seconds. Resolves to `{ entries, skippedCount, lastChangeId, errorMessage }`, with one result of
  * parseSituation in `entries` for each readable situation.
  */
@@ -14,17 +12,12 @@ export async function parsePageInWorker(
   { boundaries, now, logger, signal },
 ) {
   const { boundarySource, topology } = boundaries;
-  const worker = new Worker(WORKER_URL, {
-    workerData: { bytes, boundariesFile: { boundarySource, topology }, now },
-  });
-  try {
-    const [json] = await once(worker, "message", { signal });
-    const { warnings, ...page } = JSON.parse(json);
-    warnings.forEach((parameters) => logger.warn(...parameters));
-    return page;
-  } catch (error) {
-    throw new SourceError(error.message);
-  } finally {
-    await worker.terminate();
-  }
+  const json = await runWorker(
+    WORKER_URL,
+    { bytes, boundariesFile: { boundarySource, topology }, now },
+    { signal },
+  );
+  const { warnings, ...page } = JSON.parse(json);
+  warnings.forEach((parameters) => logger.warn(...parameters));
+  return page;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Card from "~/components/Card";
 import Text from "~/components/Text";
 import ItemBadges from "~/containers/ItemBadges";
+import { useHasLargeText } from "~/hooks/useHasLargeText";
 import { useOpenItem } from "~/hooks/useOpenItem";
 import { formatArea } from "~/i18n/format";
 
@@ -11,6 +12,7 @@ import { formatArea } from "~/i18n/format";
 export default function PoliceEventCard({ item }) {
   const { t } = useTranslation();
   const openItem = useOpenItem();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card
@@ -19,7 +21,7 @@ export default function PoliceEventCard({ item }) {
       testID="police-card"
       onPress={() => openItem(item)}
     >
-      <View style={styles.topLine}>
+      <View style={[styles.topLine, hasLargeText && styles.wrapping]}>
         <Text
           variant="cardTitle"
           accessibilityLanguage="sv"
@@ -48,10 +50,10 @@ const styles = StyleSheet.create({
   card: { gap: 4, paddingVertical: 14 },
   topLine: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "baseline",
     justifyContent: "space-between",
     columnGap: 12,
   },
+  wrapping: { flexWrap: "wrap" },
   title: { flexShrink: 1 },
 });

@@ -1,5 +1,4 @@
 import { getRoadDistanceMeters } from "@vardkase/domain/roadSection.js";
-import { isRoadClosed } from "@vardkase/domain/traffic.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Badge from "~/components/Badge";
@@ -17,7 +16,15 @@ import {
 } from "~/i18n/format";
 import { getItemIcon } from "~/lib/itemPresentation";
 
+const LABELLED_KINDS = ["accident", "closure", "roadwork"];
 const EMPHASIZED_ICON_PALETTE = { fill: "primary", color: "onPrimary" };
+
+/** A disruption can be anything from a fallen tree to a cancelled ferry, so its own title names it. */
+function getKindLabel(item, t) {
+  return LABELLED_KINDS.includes(item.kind)
+    ? t(`traffic.kind.${item.kind}`)
+    : item.title;
+}
 
 /** Coloured like the road's sign: green for a European route and blue for any other. */
 function RoadBadge({ roadNumber }) {
@@ -54,14 +61,10 @@ export default function TrafficCard({ item, origin }) {
         <View style={[styles.topLine, !hasLargeText && styles.sideBySide]}>
           <View style={styles.heading}>
             <Text variant="cardTitle" style={styles.title}>
-              {/* A disruption has no kind of its own, so Trafikverket's title names it. */}
-              {t(`traffic.kind.${item.kind}`, { defaultValue: item.title })}
+              {getKindLabel(item, t)}
             </Text>
             {item.roadNumber !== null && (
               <RoadBadge roadNumber={item.roadNumber} />
-            )}
-            {isAccident && isRoadClosed(item) && (
-              <Badge icon="minus-circle" label={t("traffic.kind.closure")} />
             )}
             {item.plannedClosure && (
               <Badge

@@ -1,4 +1,4 @@
-import { isUpcoming } from "@vardkase/domain/feedItem.js";
+import { compareByUpdatedAt, isUpcoming } from "@vardkase/domain/feedItem.js";
 import {
   findNearbyTraffic,
   isRoadClosed,
@@ -31,9 +31,9 @@ function groupByFilter(rows, now) {
 
 /** Does the work that depends on neither radius nor filter, so that changing them measures no distance. */
 export function createTrafficIndex(items, origin, now) {
-  const newestRows = items
-    .map((item) => ({ item, updatedAtMs: Date.parse(item.updatedAt) }))
-    .sort((first, second) => second.updatedAtMs - first.updatedAtMs);
+  const newestRows = [...items]
+    .sort(compareByUpdatedAt)
+    .map((item) => ({ item }));
   const nearestRows = origin
     ? findNearbyTraffic(items, origin, TRAFFIC_RADII_KM.at(-1))
     : [];
