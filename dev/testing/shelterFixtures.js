@@ -1,6 +1,9 @@
 import { encodeShelterRegister } from "@vardkase/domain/shelters/encodeRegister.js";
 import { getDistanceMeters } from "@vardkase/domain/shelters/nearest.js";
-import { parseShelterRegister } from "@vardkase/domain/shelters/register.js";
+import {
+  getShelter,
+  parseShelterRegister,
+} from "@vardkase/domain/shelters/register.js";
 
 const DEFAULT_SHELTER = {
   address: "Storgatan 24",
@@ -25,6 +28,13 @@ export function createShelterPayload(shelters) {
 /** As createShelterPayload, but parsed, as the app's store holds it. */
 export function createShelterRegister(shelters) {
   return parseShelterRegister(createShelterPayload(shelters));
+}
+
+/** Returns every Shelter of `register`, in row order. */
+export function listShelters(register) {
+  return Array.from({ length: register.rowCount }, (_, rowIndex) =>
+    getShelter(register, rowIndex),
+  );
 }
 
 /** The plain way to the nearest shelters, for comparison: compute every distance, then sort. */

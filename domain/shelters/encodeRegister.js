@@ -1,4 +1,9 @@
 import KDBush from "kdbush";
+import {
+  encodeDictionaryColumn,
+  encodeFixedWidthColumn,
+  encodeIntegerColumn,
+} from "./columns.js";
 import { COORDINATE_SCALE, FORMAT_VERSION, TREE_NODE_SIZE } from "./format.js";
 
 const scaleCoordinate = (degrees) => Math.round(degrees * COORDINATE_SCALE);
@@ -9,19 +14,6 @@ function splitAddress(address) {
   return {
     street: address.slice(0, suffixStart),
     suffix: address.slice(suffixStart),
-  };
-}
-
-/** Returns the distinct `values` in Swedish order, and the index of each value among them. */
-function encodeDictionary(values) {
-  const { compare } = new Intl.Collator("sv", { numeric: true });
-  const dictionary = [...new Set(values)].sort(compare);
-  const indexByValue = new Map(
-    dictionary.map((value, index) => [value, index]),
-  );
-  return {
-    dictionary,
-    indices: values.map((value) => indexByValue.get(value)),
   };
 }
 
@@ -47,15 +39,18 @@ export function encodeShelterRegister(shelters) {
   const addresses = rows.map((row) => splitAddress(row.address));
   return {
     version: FORMAT_VERSION,
-    ids: rows.map((row) => row.id),
+    rowCount: rows.length,
+    ids: encodeFixedWidthColumn(rows.map((row) => row.id)),
     coordinates: rows.flatMap((row) => [
       scaleCoordinate(row.lon),
       scaleCoordinate(row.lat),
     ]),
-    capacities: rows.map((row) => row.capacity),
-    streets: encodeDictionary(addresses.map(({ street }) => street)),
-    suffixes: encodeDictionary(addresses.map(({ suffix }) => suffix)),
-    municipalities: encodeDictionary(rows.map((row) => row.municipalityCode)),
+    capacities: encodeIntegerColumn(rows.map((row) => row.capacity)),
+    streets: encodeDictionaryColumn(addresses.map(({ street }) => street)),
+    suffixes: encodeDictionaryColumn(addresses.map(({ suffix }) => suffix)),
+    municipalities: encodeDictionaryColumn(
+      rows.map((row) => row.municipalityCode),
+    ),
     restrictedRowIndices: rows.some((row) => row.isRestricted === null)
       ? null
       : rows.flatMap((row, rowIndex) => (row.isRestricted ? [rowIndex] : [])),

@@ -1,6 +1,7 @@
 import { bearing } from "@turf/bearing";
 import { around, distance } from "geokdbush";
-import { getShelterPosition } from "./register.js";
+import { getInteger } from "./columns.js";
+import { getShelterId, getShelterPosition } from "./register.js";
 
 export const NEAREST_SHELTER_COUNT = 50;
 
@@ -55,13 +56,17 @@ export function findNearestRows(
   position,
   count = NEAREST_SHELTER_COUNT,
 ) {
-  const { capacities, ids } = register;
+  const { capacities } = register;
   return findCandidates(register, position, count)
     .sort(
       (first, second) =>
         first.meters - second.meters ||
-        capacities[second.rowIndex] - capacities[first.rowIndex] ||
-        (ids[first.rowIndex] < ids[second.rowIndex] ? -1 : 1),
+        getInteger(capacities, second.rowIndex) -
+          getInteger(capacities, first.rowIndex) ||
+        (getShelterId(register, first.rowIndex) <
+        getShelterId(register, second.rowIndex)
+          ? -1
+          : 1),
     )
     .slice(0, count)
     .map(({ rowIndex }) => rowIndex);

@@ -6,20 +6,21 @@ import { assertProperty } from "../../dev/testing/arbitraries.js";
 import {
   createShelterRegister,
   findNearestByBruteForce,
+  listShelters,
 } from "../../dev/testing/shelterFixtures.js";
 import {
   findNearestRows,
   getCompassDirection,
   getDistanceMeters,
 } from "./nearest.js";
-import { getShelter } from "./register.js";
+import { getShelterId } from "./register.js";
 
 const SUNDSVALL = { lat: 62.3908, lon: 17.3069 };
 
-const listShelters = (register) =>
-  register.ids.map((_, rowIndex) => getShelter(register, rowIndex));
 const findNearestIds = (register, position) =>
-  findNearestRows(register, position).map((rowIndex) => register.ids[rowIndex]);
+  findNearestRows(register, position).map((rowIndex) =>
+    getShelterId(register, rowIndex),
+  );
 
 function assertSameAsBruteForce(register, shelters, position) {
   assert.deepEqual(

@@ -1,5 +1,14 @@
 import KDBush from "kdbush";
 import {
+  findFixedWidthRow,
+  getDictionaryValue,
+  getFixedWidthValue,
+  getInteger,
+  isDictionaryColumn,
+  isFixedWidthColumn,
+  isIntegerColumn,
+} from "./columns.js";
+import {
   BOUNDS,
   COORDINATE_SCALE,
   FORMAT_VERSION,
@@ -11,38 +20,12 @@ function assertValid(isValid, fieldName) {
     throw new Error(`Shelter register has an invalid "${fieldName}"`);
 }
 
-const hasLength = (value, length) =>
-  Array.isArray(value) && value.length === length;
-
-// These loops run over every row without a JIT, so they make no function call for each row.
-
-function areStrings(values) {
-  for (let index = values.length - 1; index >= 0; index -= 1) {
-    if (typeof values[index] !== "string") return false;
-  }
-  return true;
-}
-
-function areIntegersBelow(values, limit) {
-  for (let index = values.length - 1; index >= 0; index -= 1) {
-    const value = values[index];
-    if (value !== value >>> 0 || value >= limit) return false;
-  }
-  return true;
-}
-
-function isDictionaryColumn(column, rowCount) {
-  return (
-    Array.isArray(column?.dictionary) &&
-    areStrings(column.dictionary) &&
-    hasLength(column.indices, rowCount) &&
-    areIntegersBelow(column.indices, column.dictionary.length)
-  );
-}
-
 /** The rows are stored in the tree's own order, so the tree is filled and never sorted. */
 function loadTree(coordinates, rowCount) {
-  assertValid(hasLength(coordinates, 2 * rowCount), "coordinates");
+  assertValid(
+    Array.isArray(coordinates) && coordinates.length === 2 * rowCount,
+    "coordinates",
+  );
   const { data, ids, coords } = new KDBush(rowCount, TREE_NODE_SIZE);
   const { west, south, east, north } = BOUNDS;
   const scale = COORDINATE_SCALE;
@@ -74,6 +57,7 @@ function loadTree(coordinates, rowCount) {
 export function parseShelterRegister(json) {
   assertValid(json?.version === FORMAT_VERSION, "version");
   const {
+    rowCount,
     ids,
     capacities,
     streets,
@@ -81,19 +65,19 @@ export function parseShelterRegister(json) {
     municipalities,
     restrictedRowIndices,
   } = json;
-  assertValid(Array.isArray(ids) && ids.length > 0 && areStrings(ids), "ids");
-  const rowCount = ids.length;
-  assertValid(
-    hasLength(capacities, rowCount) && areIntegersBelow(capacities, Infinity),
-    "capacities",
-  );
+  assertValid(Number.isInteger(rowCount) && rowCount > 0, "rowCount");
+  assertValid(isFixedWidthColumn(ids, rowCount), "ids");
+  assertValid(isIntegerColumn(capacities, rowCount), "capacities");
   assertValid(isDictionaryColumn(streets, rowCount), "streets");
   assertValid(isDictionaryColumn(suffixes, rowCount), "suffixes");
   assertValid(isDictionaryColumn(municipalities, rowCount), "municipalities");
   assertValid(
     restrictedRowIndices === null ||
       (Array.isArray(restrictedRowIndices) &&
-        areIntegersBelow(restrictedRowIndices, rowCount)),
+        restrictedRowIndices.every(
+          (rowIndex) =>
+            Number.isInteger(rowIndex) && rowIndex >= 0 && rowIndex < rowCount,
+        )),
     "restrictedRowIndices",
   );
 
@@ -109,8 +93,10 @@ export function parseShelterRegister(json) {
   };
 }
 
-const getDictionaryValue = ({ dictionary, indices }, rowIndex) =>
-  dictionary[indices[rowIndex]];
+/** Returns the shelter number in the row `rowIndex` of a register or of its JSON. */
+export function getShelterId({ ids }, rowIndex) {
+  return getFixedWidthValue(ids, rowIndex);
+}
 
 export function getShelterPosition({ tree: { coords } }, rowIndex) {
   return { lat: coords[2 * rowIndex + 1], lon: coords[2 * rowIndex] };
@@ -119,12 +105,12 @@ export function getShelterPosition({ tree: { coords } }, rowIndex) {
 /** Returns the Shelter in the row `rowIndex`. `isRestricted` is null when that is unknown. */
 export function getShelter(register, rowIndex) {
   return {
-    id: register.ids[rowIndex],
+    id: getShelterId(register, rowIndex),
     address:
       getDictionaryValue(register.streets, rowIndex) +
       getDictionaryValue(register.suffixes, rowIndex),
     municipalityCode: getDictionaryValue(register.municipalities, rowIndex),
-    capacity: register.capacities[rowIndex],
+    capacity: getInteger(register.capacities, rowIndex),
     ...getShelterPosition(register, rowIndex),
     isRestricted: register.restrictedRowIndices?.has(rowIndex) ?? null,
   };
@@ -132,6 +118,6 @@ export function getShelter(register, rowIndex) {
 
 /** Returns the Shelter with the shelter number `id`, or null. */
 export function findShelterById(register, id) {
-  const rowIndex = register.ids.indexOf(id);
+  const rowIndex = findFixedWidthRow(register.ids, id);
   return rowIndex === -1 ? null : getShelter(register, rowIndex);
 }

@@ -10,6 +10,7 @@ import {
 import {
   createShelterPayload,
   createShelterRegister,
+  listShelters,
 } from "../../dev/testing/shelterFixtures.js";
 import {
   findShelterById,
@@ -67,12 +68,10 @@ test("the payload does not depend on the order of the shelters", () => {
 
 test("the loaded tree finds exactly the rows inside a box", () => {
   const register = createShelterRegister(generateShelters({ count: 3000 }));
-  const expectedRows = register.ids
-    .map((_, rowIndex) => rowIndex)
-    .filter((rowIndex) => {
-      const { lat, lon } = getShelter(register, rowIndex);
-      return lon >= 17 && lon <= 18.05 && lat >= 59 && lat <= 59.33;
-    });
+  const expectedRows = listShelters(register).flatMap(
+    ({ lat, lon }, rowIndex) =>
+      lon >= 17 && lon <= 18.05 && lat >= 59 && lat <= 59.33 ? [rowIndex] : [],
+  );
 
   assert.ok(expectedRows.length > 50);
   assert.deepEqual(
@@ -83,12 +82,13 @@ test("the loaded tree finds exactly the rows inside a box", () => {
 
 const INVALID_FIELDS = {
   "another format version": () => ({ version: 2 }),
-  "no rows": () => ({ ids: [] }),
+  "no rows": () => ({ rowCount: 0 }),
+  "truncated ids": ({ ids }) => ({ ids: { ...ids, text: ids.text.slice(1) } }),
   "a short column": ({ capacities }) => ({ capacities: capacities.slice(1) }),
-  "a capacity that is not an integer": () => ({ capacities: [10, "20"] }),
+  "a negative capacity": () => ({ capacities: "0!" }),
   "a position outside Sweden": () => ({ coordinates: [0, 0, 0, 0] }),
   "an index past its dictionary": ({ streets }) => ({
-    streets: { ...streets, indices: [0, 2] },
+    streets: { ...streets, indices: "02" },
   }),
   "a restricted row that does not exist": () => ({ restrictedRowIndices: [2] }),
 };
@@ -113,11 +113,14 @@ test("a damaged register is either refused or has only whole shelters", () => {
       assert.match(error.message, /^Shelter register/);
       return;
     }
-    for (const rowIndex of register.ids.keys()) {
-      const { id, address, municipalityCode, capacity, lat, lon } = getShelter(
-        register,
-        rowIndex,
-      );
+    for (const {
+      id,
+      address,
+      municipalityCode,
+      capacity,
+      lat,
+      lon,
+    } of listShelters(register)) {
       assert.ok(
         [id, address, municipalityCode].every(
           (value) => typeof value === "string",

@@ -1,3 +1,4 @@
+import { findRowsWithValue, getInteger } from "./columns.js";
 import { getDistanceMeters } from "./nearest.js";
 import { getShelterPosition } from "./register.js";
 
@@ -17,12 +18,15 @@ export function sortRowsByAddress(register, rowIndices) {
   const { streets, suffixes } = register;
   // The dictionaries are sorted, so their indices are ranks.
   return sortByRank(register, rowIndices, (rowIndex) => {
-    const streetIndex = streets.indices[rowIndex];
+    const streetIndex = getInteger(streets.indices, rowIndex);
     const streetRank =
       streets.dictionary[streetIndex] === ""
         ? streets.dictionary.length
         : streetIndex;
-    return streetRank * suffixes.dictionary.length + suffixes.indices[rowIndex];
+    return (
+      streetRank * suffixes.dictionary.length +
+      getInteger(suffixes.indices, rowIndex)
+    );
   });
 }
 
@@ -37,13 +41,8 @@ export function sortRowsByDistance(register, rowIndices, position) {
 
 /** Returns the row indices of the shelters in a municipality, by address. */
 export function listMunicipalityRows(register, municipalityCode) {
-  const { dictionary, indices } = register.municipalities;
-  const municipalityIndex = dictionary.indexOf(municipalityCode);
-  const rowIndices = [];
-  let rowIndex = indices.indexOf(municipalityIndex);
-  while (rowIndex !== -1) {
-    rowIndices.push(rowIndex);
-    rowIndex = indices.indexOf(municipalityIndex, rowIndex + 1);
-  }
-  return sortRowsByAddress(register, rowIndices);
+  return sortRowsByAddress(
+    register,
+    findRowsWithValue(register.municipalities, municipalityCode),
+  );
 }

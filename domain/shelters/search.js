@@ -1,5 +1,6 @@
 import { getMunicipality } from "../municipalities.js";
 import { foldText } from "../text.js";
+import { decodeIntegerColumn } from "./columns.js";
 import { sortRowsByAddress, sortRowsByDistance } from "./rowOrder.js";
 
 const MIN_QUERY_LENGTH = 2;
@@ -10,10 +11,10 @@ const SEPARATOR = "|";
 /** Folds `text` to plain words: "S:t Olofsgatan 24B" and "sankt olofsgatan 24 b" give the same. */
 function foldAddress(text) {
   return foldText(text)
-    .replace(/[^a-z0-9|:]+/g, " ")
+    .replace(/[^a-z0-9|: ]/g, " ")
     .replace(/:/g, "")
     .replace(/\bsankt\b/g, "st")
-    .replace(/(\d)(?=[a-z])|([a-z])(?=\d)/g, "$& ");
+    .replace(/\d+/g, " $& ");
 }
 
 /** Returns each of `values` folded, with a space before every word. */
@@ -33,9 +34,12 @@ export function parseSearchTerms(query) {
     : text.split(/ +/).slice(0, MAX_TERM_COUNT);
 }
 
-/** Returns the folded text of the register's dictionaries, for searchShelters. */
+/** Returns what searchShelters needs: the register's dictionaries folded, and their indices decoded. */
 export function createSearchIndex({ streets, suffixes, municipalities }) {
   return {
+    streetIndices: decodeIntegerColumn(streets.indices),
+    suffixIndices: decodeIntegerColumn(suffixes.indices),
+    municipalityIndices: decodeIntegerColumn(municipalities.indices),
     streets: foldDictionary(streets.dictionary),
     suffixes: foldDictionary(suffixes.dictionary),
     municipalities: foldDictionary(
@@ -63,9 +67,7 @@ function findMatchingRows(register, searchIndex, terms, municipalityCode) {
   const streetMasks = getTermMasks(searchIndex.streets, terms);
   const suffixMasks = getTermMasks(searchIndex.suffixes, terms);
   const municipalityMasks = getTermMasks(searchIndex.municipalities, terms);
-  const streetIndices = register.streets.indices;
-  const suffixIndices = register.suffixes.indices;
-  const municipalityIndices = register.municipalities.indices;
+  const { streetIndices, suffixIndices, municipalityIndices } = searchIndex;
   const localIndex =
     register.municipalities.dictionary.indexOf(municipalityCode);
   const fullMask = 2 ** terms.length - 1;

@@ -3,16 +3,16 @@ import {
   findNearestRows,
   getDistanceMeters,
 } from "@vardkase/domain/shelters/nearest.js";
-import {
-  getShelter,
-  parseShelterRegister,
-} from "@vardkase/domain/shelters/register.js";
+import { parseShelterRegister } from "@vardkase/domain/shelters/register.js";
 import { authority } from "../../dev/stub/authorities/mcfShelters.js";
 import {
   readRecordedShelters,
   RECORDED_REGISTER_PATTERN,
 } from "../../dev/stub/data/readRecordedShelters.js";
-import { findNearestByBruteForce } from "../../dev/testing/shelterFixtures.js";
+import {
+  findNearestByBruteForce,
+  listShelters,
+} from "../../dev/testing/shelterFixtures.js";
 import { createSheltersSource } from "../../relay/sources/shelters/index.js";
 
 const QUERY_ROW_INTERVAL = 4000;
@@ -61,9 +61,7 @@ export const sampleCheck = {
       now: Date.now(),
     });
     const register = parseShelterRegister(result.payload);
-    const shelters = register.ids.map((_, rowIndex) =>
-      getShelter(register, rowIndex),
-    );
+    const shelters = listShelters(register);
     assertSameShelters(shelters, recordedShelters);
     assertNearestRows(register, shelters);
     return result;

@@ -62,12 +62,14 @@ function generateSites({ center, count, radiusKm, streetNames, random }) {
           random() * Math.max(16, remoteness ** 2 * streetNames.length),
         )
       ];
+    const startAngle = random() * 2 * Math.PI;
     const start = offsetPosition(
       center,
       0.15 + remoteness * radiusKm,
-      random() * 2 * Math.PI,
+      startAngle,
     );
-    const angle = random() * 2 * Math.PI;
+    // Streets lead outwards, which leaves a square in the middle.
+    const angle = startAngle + (random() - 0.5) * Math.PI;
     for (let index = 0; index < SHELTERS_PER_STREET; index += 1) {
       const isInSameBuilding = index > 0 && random() < 0.02;
       sites.push(

@@ -5,7 +5,7 @@ const CENTRAL_STREETS = splitWords(`
   Drottninggatan Kungsgatan Järnvägsgatan Bankgatan Torggatan Sjögatan Ågatan Hantverkargatan
 `);
 const STEMS = splitWords(`
-  Björk Ek Lönn Rönn Gran Tall Asp Lind Hägg Al Ljung Klöver Viol Ros Vallmo Lingon Hallon Smultron
+  Björk Ek Lönn Rönn Gran Tall Asp Lind Hägg Bok Ljung Klöver Viol Ros Vallmo Lingon Hallon Smultron
   Berg Dal Sjö Ängs Skogs Strand Bäck Käll Backe Höjd Hamn Fyr Kvarn Såg Smedje Tegel Bruks Fabriks
   Skol Park Idrotts Stations Post Brunns Gärdes Åker Skörde Lärk Trast Svan Falk Uggle Trane Älg
   Räv Bäver Sol Mån Stjärn Vinter Sommar Vår Höst Norr Söder Öster Väster Linné Nobel Bellmans

@@ -1,33 +1,25 @@
-import { setImmediate } from "node:timers/promises";
-import { encodeShelterRegister } from "@vardkase/domain/shelters/encodeRegister.js";
+import { getShelterId } from "@vardkase/domain/shelters/register.js";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@vardkase/domain/time.js";
 import { SourceError } from "../../SourceError.js";
 import { reuseUnchangedPayload } from "../shared/records.js";
+import { runWorker } from "../shared/runWorker.js";
 import { checkDecrease } from "./checkDecrease.js";
 import { downloadFeatures } from "./downloadFeatures.js";
 import { downloadRestrictions } from "./downloadRestrictions.js";
 import { parseShelters } from "./parseShelters.js";
 
+const WORKER_URL = new URL("./encodeWorker.js", import.meta.url);
 const MAX_RETRY_DELAY_MS = 6 * HOUR_MS;
 // The status service usually has some tens of rows more than the register.
 const STATUS_ROW_COUNT_RATIO = 0.997;
 
-const countItems = (payload) => payload.ids.length;
-
 /** Returns the restricted shelter numbers in `payload`, or null if they are unknown. */
 function getRestrictedIds(payload) {
   return (
-    payload?.restrictedRowIndices?.map((rowIndex) => payload.ids[rowIndex]) ??
-    null
+    payload?.restrictedRowIndices?.map((rowIndex) =>
+      getShelterId(payload, rowIndex),
+    ) ?? null
   );
-}
-
-function joinRestrictions(shelters, restrictedIds) {
-  const restrictedIdSet = restrictedIds && new Set(restrictedIds);
-  return shelters.map((shelter) => ({
-    ...shelter,
-    isRestricted: restrictedIdSet?.has(shelter.id) ?? null,
-  }));
 }
 
 /** MCF's shelter register, published only when it is complete. */
@@ -67,7 +59,7 @@ export function createSheltersSource({ config, boundaries }) {
     context.signal?.throwIfAborted();
     // The first download has no predecessor, so the other service tells its approximate size.
     const expectedRowCount = previous.payload
-      ? countItems(previous.payload)
+      ? previous.payload.rowCount
       : Math.floor((restrictions.rowCount ?? 0) * STATUS_ROW_COUNT_RATIO);
     const { isAccepted, pendingDecrease } = checkDecrease({
       rowCount,
@@ -85,11 +77,11 @@ export function createSheltersSource({ config, boundaries }) {
 
     const restrictedIds =
       restrictions.restrictedIds ?? getRestrictedIds(previous.payload);
-    const payload = encodeShelterRegister(
-      joinRestrictions(shelters, restrictedIds),
+    const payload = await runWorker(
+      WORKER_URL,
+      { shelters, restrictedIds },
+      context,
     );
-    // Encoding and publishing both occupy the event loop, so a waiting VMA goes in between.
-    await setImmediate();
     return {
       ...result,
       payload: reuseUnchangedPayload(previous.payload, payload),
@@ -103,7 +95,7 @@ export function createSheltersSource({ config, boundaries }) {
     // Each attempt is some 45 requests: 1, 4, 16, 64 and 256 minutes, then every 6 hours.
     getRetryDelayMs: (failureCount) =>
       Math.min(MINUTE_MS * 4 ** (failureCount - 1), MAX_RETRY_DELAY_MS),
-    countItems,
+    countItems: (payload) => payload.rowCount,
     poll,
   };
 }

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { beforeEach, test } from "node:test";
 import {
   findShelterById,
+  getShelterId,
   parseShelterRegister,
 } from "@vardkase/domain/shelters/register.js";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@vardkase/domain/time.js";
@@ -10,6 +11,7 @@ import {
   FULL_SHELTER_COUNT,
   generateShelters,
 } from "../../../dev/stub/data/generateShelters.js";
+import { listShelters } from "../../../dev/testing/shelterFixtures.js";
 import { createSourcePoller } from "../../../dev/testing/sourcePoller.js";
 import { useStubServer } from "../../../dev/testing/useStubServer.js";
 import { createSheltersSource } from "./index.js";
@@ -51,7 +53,7 @@ test("the full-size register is published with its restrictions, even during the
   assert.equal(source.countItems(payload), FULL_SHELTER_COUNT);
   assert.deepEqual(
     payload.restrictedRowIndices
-      .map((rowIndex) => payload.ids[rowIndex])
+      .map((rowIndex) => getShelterId(payload, rowIndex))
       .sort(),
     generateShelters()
       .filter((shelter) => shelter.isRestricted)
@@ -72,7 +74,9 @@ test("paging continues after a page that the server has cut short", async () => 
   const { payload } = await createPoller().poll(NOON);
 
   assert.deepEqual(
-    [...payload.ids].sort(),
+    listShelters(parseShelterRegister(payload))
+      .map(({ id }) => id)
+      .sort(),
     SHELTERS.map(({ id }) => id),
   );
 });
@@ -120,7 +124,7 @@ test("a decrease is published once a download on a later day agrees", async () =
 
   const { payload, error } = await poll(NOON + DAY_MS);
 
-  assert.deepEqual([payload.ids.length, error], [980, undefined]);
+  assert.deepEqual([payload.rowCount, error], [980, undefined]);
 });
 
 test("a partial first download is recognised from the status service's count", async () => {

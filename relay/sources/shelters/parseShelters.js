@@ -1,4 +1,5 @@
 import { findMunicipalityByName } from "@vardkase/domain/municipalities.js";
+import { MAX_COLUMN_INTEGER } from "@vardkase/domain/shelters/columns.js";
 import { BOUNDS } from "@vardkase/domain/shelters/format.js";
 import {
   compileAssertion,
@@ -15,10 +16,14 @@ const assertFeature = compileAssertion({
       type: "object",
       required: ["Skyddsrumsnr", "Gatuadress", "Kommunnamn", "AntalPlatser"],
       properties: {
-        Skyddsrumsnr: TEXT_SCHEMA,
+        Skyddsrumsnr: { ...TEXT_SCHEMA, maxLength: 20 },
         Gatuadress: { type: ["string", "null"], maxLength: 500 },
         Kommunnamn: { type: ["string", "null"] },
-        AntalPlatser: { type: "integer", minimum: 0, maximum: 1_000_000 },
+        AntalPlatser: {
+          type: "integer",
+          minimum: 0,
+          maximum: MAX_COLUMN_INTEGER,
+        },
       },
     },
     geometry: {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import Notice from "~/components/Notice";
 import ConnectionBar from "~/containers/ConnectionBar";
 import { useDataset } from "~/hooks/useDataset";
+import ActionCard from "./ActionCard";
 import DownloadCard from "./DownloadCard";
 
 /** What is happening to a register that is in use: an update, a failed refresh or a full disk. */
@@ -17,7 +17,7 @@ export default function RegisterStatus() {
         <DownloadCard isUpdate progress={progress} />
       )}
       {!isSaved && (
-        <Notice
+        <ActionCard
           icon="content-save-alert-outline"
           title={t("shelters.notSaved.title")}
           text={t("shelters.notSaved.text")}
