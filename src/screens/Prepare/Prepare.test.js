@@ -77,6 +77,19 @@ test("a tick that cannot be saved stays on screen, and the app says so", async (
   expect(screen.getByText(/kunde inte sparas/)).toBeOnTheScreen();
 });
 
+test("a tick made on a full disk is saved once there is space and the user returns to the app", async () => {
+  await openPrepare();
+  services.disk.isFull = true;
+  await tickItems("Vatten", ["Dricksvatten"]);
+
+  await act(() => services.appState.setForeground(false));
+  services.disk.isFull = false;
+  await act(() => services.appState.setForeground(true));
+
+  await openPrepare();
+  expect(screen.getByText("1 av 42 klara")).toBeVisible();
+});
+
 test.each([
   ["Nollställ", 0],
   ["Avbryt", 1],
