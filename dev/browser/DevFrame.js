@@ -2,21 +2,29 @@ import { Dimensions, StyleSheet, Text, View } from "react-native";
 
 const PHONE_WIDTH = 430;
 
+// The app's maxFontSizeMultiplier values, which react-native-web ignores. A later rule wins.
+const MAX_SCALE_BY_SELECTOR = {
+  '[style*="font-size: 32px"]': 1.3,
+  '[style*="font-size: 25px"]': 1.4,
+  '[style*="font-size: 20px"]': 1.6,
+  '[data-testid="screen-header"]': 1.4,
+  '[data-testid="dropdown-label"]': 1.4,
+  '[data-testid="map-pill"], [data-testid="map-fire-scale"]': 1.3,
+  '[role="tab"]': 1.1,
+  '[data-testid="map-pin"], [data-testid="map-credit"], [data-testid="map-scale"]': 1,
+  '[style*="MaterialDesignIcons"], [data-testid="dev-marker"]': 1,
+};
+
 /** Emulates the phone's text size setting, which a browser lacks. Needs Chromium's mobile mode. */
 function TextScale({ fontScale }) {
   Dimensions.get("window").fontScale = fontScale;
-  const capTo = (maxScale) =>
-    `{ text-size-adjust: ${Math.min(fontScale, maxScale) * 100}% }`;
-  // These rules mirror the app's maxFontSizeMultiplier values, which react-native-web ignores.
-  const rules = [
-    `body ${capTo(Infinity)}`,
-    `[style*="font-size: 32px"] ${capTo(1.3)}`,
-    `[style*="font-size: 25px"] ${capTo(1.4)}`,
-    `[style*="font-size: 20px"] ${capTo(1.6)}`,
-    `[data-testid="screen-header"] * ${capTo(1.4)}`,
-    `[role="tab"] ${capTo(1.1)}`,
-    `body [style*="MaterialDesignIcons"], [data-testid="dev-marker"], body [data-testid="map-pin"] * ${capTo(1)}`,
-  ];
+  const rules = Object.entries({
+    body: fontScale,
+    ...MAX_SCALE_BY_SELECTOR,
+  }).map(
+    ([selector, maxScale]) =>
+      `:is(${selector}), :is(${selector}) * { text-size-adjust: ${Math.min(fontScale, maxScale) * 100}% }`,
+  );
   return <style>{rules.join("\n")}</style>;
 }
 

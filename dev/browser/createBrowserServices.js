@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import SvgMap from "~/containers/Map/SvgMap";
 import { createPushTransport } from "~/network/pushTransport";
 import { createFakeServices } from "../services/createFakeServices";
+import { createFakeMap } from "../services/fakeMap";
 
 const openFileCache = () => caches.open("vardkase-files");
 
@@ -29,6 +31,7 @@ export function createBrowserServices(options) {
     location: readLocationOptions(options),
     notificationPermission: options.notifications,
   });
+  services.map = createFakeMap({ Renderer: SvgMap });
   const { connectivity, appState, notifications } = services;
   notifications.onShow(({ title, body }) =>
     console.info(`Notification: ${title}\n${body}`),

@@ -28,6 +28,7 @@ export default function DropdownButton({
           color="onHeader"
           maxFontSizeMultiplier={1.4}
           style={styles.label}
+          testID="dropdown-label"
         >
           {label}
         </Text>
