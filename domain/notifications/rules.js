@@ -1,6 +1,5 @@
 import {
   appliesToMunicipality,
-  compareByLevel,
   compareByUpdatedAt,
   isExpired,
 } from "../feedItem.js";
@@ -34,6 +33,10 @@ function isInArea(item, municipalityCodes) {
  */
 export function shouldNotify(item, context) {
   const { settings, municipalityCodes, entries, now } = context;
+  // A Cancel concerns whoever got the VMA, wherever they are now.
+  const isCancel = item.kind === "vma" && item.endedAt !== null;
+  if (!isCancel && !isInArea(item, municipalityCodes)) return false;
+
   const isSubscribed = getSubscribedTopics(settings).some(
     (topic) => KIND_BY_TOPIC[topic] === item.kind,
   );
@@ -43,12 +46,9 @@ export function shouldNotify(item, context) {
   const loggedLevels = entries
     .filter((entry) => entry.incidentId === item.incidentId)
     .map((entry) => entry.level);
-
-  // A Cancel has the level "none". It concerns whoever got the VMA, wherever they are now.
-  if (item.kind === "vma" && item.endedAt !== null) {
+  // An earlier Cancel is logged with the level "none".
+  if (isCancel)
     return loggedLevels.length > 0 && !loggedLevels.includes("none");
-  }
-  if (!isInArea(item, municipalityCodes)) return false;
   if (item.kind !== "warning") return true;
 
   const rank = getLevelRank(item.level);
@@ -67,7 +67,9 @@ export function selectLatestRevisions(items) {
       itemByIncidentId.set(item.incidentId, item);
     }
   }
-  return [...itemByIncidentId.values()].sort(compareByLevel);
+  return [...itemByIncidentId.values()].sort(
+    (first, second) => getLevelRank(second.level) - getLevelRank(first.level),
+  );
 }
 
 /**

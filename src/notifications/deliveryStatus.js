@@ -1,6 +1,11 @@
 import { getSubscribedTopics } from "@vardkase/domain/notifications/rules.js";
+import { MINUTE_MS } from "@vardkase/domain/time.js";
 import { lacksPermission } from "~/stores/delivery";
 import { CHANNELS } from "./channels";
+
+const EFFECTS_BY_SEVERITY = ["missed", "late", "foregroundOnly"];
+// Longer than a missed heartbeat and the first reconnection take.
+const MAX_SOCKET_SILENCE_MS = 2 * MINUTE_MS;
 
 function getChannelsInUse({ subVma, subWeatherMinLevel, subFireBan }) {
   return [
@@ -26,8 +31,6 @@ function getChannelIssues(settings, { channels }) {
   ];
 }
 
-const EFFECTS_BY_SEVERITY = ["missed", "late", "foregroundOnly"];
-
 /**
  * Returns what stands between a warning and this phone: `issues` (`{ type, effect, channelId }`),
  * worst first, and `state`, which is "off", "loading", "ok" or the worst issue's effect.
@@ -39,6 +42,7 @@ export function getDeliveryStatus({
   datasetState,
   hasMunicipality,
   hasService,
+  deviceNow,
 }) {
   if (lacksPermission(delivery)) {
     return { state: "off", issues: [{ type: delivery.permissionState }] };
@@ -48,10 +52,15 @@ export function getDeliveryStatus({
   }
 
   const isDisconnected = ["offline", "relay", "source"].includes(datasetState);
+  // Some networks pass requests and block WebSockets.
+  const isSocketSilent =
+    deviceNow - Math.max(delivery.subscribedAt, delivery.lastMessageAt) >
+    MAX_SOCKET_SILENCE_MS;
   const allIssues = [
     isDisconnected && { type: datasetState, effect: "missed" },
     !hasMunicipality && { type: "municipality", effect: "missed" },
     ...getChannelIssues(settings, delivery),
+    isSocketSilent && !isDisconnected && { type: "socket", effect: "late" },
     delivery.serviceState === "failed" && { type: "service", effect: "late" },
     delivery.isBatteryOptimized && { type: "battery", effect: "late" },
     !hasService && { type: "ios", effect: "foregroundOnly" },

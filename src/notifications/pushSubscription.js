@@ -23,6 +23,7 @@ export function followPushTopics({ services: { push }, stores, datasets }) {
     // Subscribing first keeps the socket open while one topic replaces another.
     push.subscribe(topics);
     push.unsubscribe(ALL_TOPICS.filter((topic) => !topics.includes(topic)));
+    stores.delivery.setState({ subscribedAt: Date.now() });
   }
 
   const stopListening = push.onMessage((message) => {

@@ -13,7 +13,7 @@ const IMPORTANCE_BY_URGENCY = {
 const CONFIRM_INTERVAL_MS = 100;
 const CONFIRM_ATTEMPT_COUNT = 40;
 
-const isAndroid = Platform.OS === "android";
+const isAndroid = () => Platform.OS === "android";
 
 function setChannel({ id, name, urgency }) {
   return Notifications.setNotificationChannelAsync(id, {
@@ -27,7 +27,7 @@ function setChannel({ id, name, urgency }) {
 }
 
 async function getChannels() {
-  if (!isAndroid) return [];
+  if (!isAndroid()) return [];
   const channels = await Notifications.getNotificationChannelsAsync();
   return channels.map(({ id, importance, bypassDnd }) => ({
     id,
@@ -67,7 +67,7 @@ async function show(notification) {
     trigger: { channelId: channel.id },
   });
   // iOS rejects on failure, and lists nothing if the user keeps the app out of Notification Centre.
-  if (isAndroid) await waitUntilPresented(notification);
+  if (isAndroid()) await waitUntilPresented(notification);
 }
 
 /** Calls `handler(data)` for the tap that started the app and for each later one. */
@@ -105,7 +105,7 @@ export function createNotificationService() {
       }),
     /** Creates or renames Android's channels. */
     async setChannels(channels) {
-      if (isAndroid) await Promise.all(channels.map(setChannel));
+      if (isAndroid()) await Promise.all(channels.map(setChannel));
     },
     getChannels,
     show,

@@ -10,7 +10,8 @@ export function createDeliveryStore() {
     isBatteryOptimized: false,
     // "running", "stopped", or "failed" if the Android service did not start.
     serviceState: "stopped",
-    // The device's time of the last push message, heartbeats included.
+    // On the device's clock: the last change of topics, and the last push message or heartbeat.
+    subscribedAt: null,
     lastMessageAt: null,
   }));
 }

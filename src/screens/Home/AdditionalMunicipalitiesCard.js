@@ -7,7 +7,6 @@ import LevelBadge from "~/components/LevelBadge";
 import ListRow from "~/components/ListRow";
 import RowCard from "~/components/RowCard";
 import { useAppStore } from "~/hooks/useAppStore";
-import { useHasLargeText } from "~/hooks/useHasLargeText";
 import { useWarningStatus } from "~/hooks/useWarningStatus";
 import MunicipalityWarningsSheet from "./MunicipalityWarningsSheet";
 
@@ -20,40 +19,34 @@ const BADGE_BY_STATE = {
 
 function MunicipalityRow({ code }) {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
   const status = useWarningStatus(code);
   const [isOpen, setIsOpen] = useState(false);
   const { name } = getMunicipality(code);
   const warning = status.vmas[0] ?? status.weatherWarnings[0];
   const isMaybeOutdated = warning && status.freshness === "unknown";
 
-  const badge = (
-    <View style={hasLargeText && styles.stackedBadge}>
-      {warning ? (
-        <LevelBadge level={warning.level} />
-      ) : (
-        <Badge
-          label={t(`home.status.${status.state}.title`)}
-          {...BADGE_BY_STATE[status.state]}
-        />
-      )}
-    </View>
-  );
-
   return (
     <>
       <ListRow
         icon="map-marker-outline"
         title={name}
-        description={t(
-          `notifications.additional.${isMaybeOutdated ? "maybeOutdated" : "subtitle"}`,
-        )}
+        description={
+          isMaybeOutdated && t("notifications.additional.maybeOutdated")
+        }
         accessibilityHint={t("notifications.additional.hint")}
-        trailing={hasLargeText ? undefined : badge}
         testID="home-municipality-row"
         onPress={() => setIsOpen(true)}
       >
-        {hasLargeText && badge}
+        <View style={styles.badge}>
+          {warning ? (
+            <LevelBadge level={warning.level} />
+          ) : (
+            <Badge
+              label={t(`home.status.${status.state}.title`)}
+              {...BADGE_BY_STATE[status.state]}
+            />
+          )}
+        </View>
       </ListRow>
       {isOpen && (
         <MunicipalityWarningsSheet
@@ -82,4 +75,4 @@ export default function AdditionalMunicipalitiesCard() {
   );
 }
 
-const styles = StyleSheet.create({ stackedBadge: { marginTop: 4 } });
+const styles = StyleSheet.create({ badge: { marginTop: 2 } });

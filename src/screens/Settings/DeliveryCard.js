@@ -74,6 +74,7 @@ export default function DeliveryCard() {
     datasetState: useDatasetState(WARNING_DATASET_NAMES),
     hasMunicipality: useActiveMunicipality() !== null,
     hasService: services.background.hasService,
+    deviceNow: useAppStore("clock", (clock) => clock.deviceNow),
   });
 
   return (

@@ -15,6 +15,7 @@ const ICON_BY_TYPE = {
   source: "cloud-alert-outline",
   municipality: "map-marker-question-outline",
   channel: "bell-cancel-outline",
+  socket: "lan-disconnect",
   service: "sleep",
   battery: "battery-clock-outline",
   ios: "clock-alert-outline",
