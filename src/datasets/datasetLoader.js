@@ -39,20 +39,15 @@ export function createDatasetLoader({ services, stores }, name) {
     return restorePromise;
   }
 
-  /** Reads the cached payload of a large dataset. An unreadable file is downloaded again. */
+  /** Reads the cached payload of a large dataset. An unreadable file empties the dataset, which starts a poll. */
   async function loadPayload() {
     await restore();
     if (getDataset().payload !== null || getDataset().receivedAt === null)
       return;
     const payload = await readCachedPayload();
     // A download may have finished during the read.
-    if (getDataset().payload !== null) return;
-    if (payload !== null) {
-      update({ payload });
-    } else {
-      update(EMPTY_DATASET);
-      await refresh();
-    }
+    if (getDataset().payload === null)
+      update(payload === null ? EMPTY_DATASET : { payload });
   }
 
   /** Stores a reply or a snapshot. `content` is `{ payload, text }`, or null if unchanged. */
@@ -89,8 +84,8 @@ export function createDatasetLoader({ services, stores }, name) {
       return;
     }
     // A push during the request can replace the payload that a 304 refers to.
-    const isObsolete = text === null && getDataset().etag !== etag;
-    if (isObsolete || isOlderThanDataset(metadata, getDataset())) {
+    if (text === null && getDataset().etag !== etag) return download();
+    if (isOlderThanDataset(metadata, getDataset())) {
       if (getDataset().failure === "relay") update({ failure: null });
       return;
     }

@@ -1,5 +1,10 @@
 import { getJitteredBackoffDelayMs } from "@vardkase/domain/backoff.js";
-import { DATASET_STAGES, DATASETS, WARNING_DATASET_NAMES } from "./definitions";
+import {
+  DATASET_NAMES,
+  DATASET_STAGES,
+  DATASETS,
+  WARNING_DATASET_NAMES,
+} from "./definitions";
 
 /** Polls every dataset at its interval, with backoff after a failure, until the returned function is called. */
 export function pollDatasets({ stores, loaders }) {
@@ -19,9 +24,12 @@ export function pollDatasets({ stores, loaders }) {
   }
 
   function getNextDelayMs(name) {
-    const { failure, isSaved } = getDataset(name);
+    const { failure, isSaved, etag } = getDataset(name);
     const { intervalMs } = DATASETS[name];
-    if ((failure === null && isSaved) || failure === "notConfigured") {
+    if (
+      (failure === null && isSaved && etag !== null) ||
+      failure === "notConfigured"
+    ) {
       failureCounts.delete(name);
       return intervalMs;
     }
@@ -62,17 +70,23 @@ export function pollDatasets({ stores, loaders }) {
     }
   }
 
-  for (const name of Object.keys(DATASETS)) {
+  for (const name of DATASET_NAMES) {
     stores.datasets.getState().updateDataset(name, { isSettled: false });
   }
   resumeInStages();
-  const unsubscribe = stores.device.subscribe((device, previous) => {
+  const unsubscribeDatasets = stores.datasets.subscribe((state, previous) => {
+    const isEmptied = (name) =>
+      state[name].receivedAt === null && previous[name].receivedAt !== null;
+    DATASET_NAMES.filter(isEmptied).forEach(poll);
+  });
+  const unsubscribeDevice = stores.device.subscribe((device, previous) => {
     if (device.isOnline && !previous.isOnline) resumeInStages();
   });
 
   return () => {
     isStopped = true;
-    unsubscribe();
+    unsubscribeDatasets();
+    unsubscribeDevice();
     timers.forEach((timer) => clearTimeout(timer));
   };
 }

@@ -8,6 +8,7 @@ const POSITION_TIMEOUT_MS = 12 * SECOND_MS;
 /** Keeps the location store current while the app is in the foreground. */
 export function createLocationTracker({ services, stores }) {
   let stopWatching = null;
+  let preciseWatchCount = 0;
 
   // Without this, losing the position would silently end warnings for the last municipality.
   function retainMunicipality() {
@@ -28,10 +29,27 @@ export function createLocationTracker({ services, stores }) {
     stores.location.setState({ status, position, municipalityCode });
   }
 
+  // A coarse fix must not replace the precise one that orders the nearest shelters.
+  function setCoarsePosition(position) {
+    if (preciseWatchCount === 0) setPosition(position);
+  }
+
+  function watchPrecisely() {
+    preciseWatchCount += 1;
+    const stopWatch = services.location.watchPosition(
+      { isPrecise: true },
+      setPosition,
+    );
+    return () => {
+      preciseWatchCount -= 1;
+      stopWatch();
+    };
+  }
+
   function setWatching(shouldWatch) {
     stopWatching?.();
     stopWatching = shouldWatch
-      ? services.location.watchPosition({ isPrecise: false }, setPosition)
+      ? services.location.watchPosition({ isPrecise: false }, setCoarsePosition)
       : null;
   }
 
@@ -82,10 +100,7 @@ export function createLocationTracker({ services, stores }) {
   return {
     locate,
     /** Follows the position precisely until the returned function is called. */
-    followPrecisely: () =>
-      runInForeground(stores, () =>
-        services.location.watchPosition({ isPrecise: true }, setPosition),
-      ),
+    followPrecisely: () => runInForeground(stores, watchPrecisely),
     start: () => runInForeground(stores, trackPosition),
   };
 }

@@ -58,7 +58,7 @@ export function createDatasetCache({ storage, files }, name) {
   }
 
   /**
-   * Stores `metadata`, and `text` if the payload has changed. Resolves to whether that worked.
+   * Stores `metadata`, and `text` if the payload has changed. Resolves to whether the payload is stored.
    * After a failure the previous entry stands, and the next call retries the payload.
    */
   async function save(metadata, text) {
@@ -69,7 +69,7 @@ export function createDatasetCache({ storage, files }, name) {
         : replacePayload(metadata));
       return true;
     } catch {
-      return false;
+      return unsavedText === null;
     }
   }
 

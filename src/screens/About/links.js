@@ -18,7 +18,6 @@ const CREDITS = [
   {
     key: "geoNames",
     url: "https://www.geonames.org",
-    boundarySource: "approximate",
   },
   { key: "naturalEarth", url: "https://www.naturalearthdata.com" },
   { key: "openStreetMap", url: "https://www.openstreetmap.org/copyright" },

@@ -25,12 +25,12 @@ import Tiles from "./Tiles";
 import VmaBanner from "./VmaBanner";
 
 const CARDS = {
+  AdditionalMunicipalitiesCard,
   NotificationsOffCard,
   SirenTestCard,
   OfflineLinksCard,
   Tiles,
   PoliceCard,
-  AdditionalMunicipalitiesCard,
   NumbersCard,
 };
 
