@@ -10,6 +10,7 @@ import {
   readAreas,
   SCB_REGSO_URL,
 } from "./boundaries/officialAreas.js";
+import { writeMapShapes } from "./map/writeMapShapes.js";
 
 const BUNDLED_FILE = fileURLToPath(
   new URL("../domain/data/boundaries.json", import.meta.url),
@@ -20,7 +21,7 @@ With no input option, downloads the official borders from SCB.
   --input FILE   GeoJSON with "kommunkod" on each feature, instead of the download
   --url URL      Another address for the download
   --approximate  Development boundaries from installed packages; a release refuses them
-  --output FILE  Default: domain/data/boundaries.json`;
+  --output FILE  Default: domain/data/boundaries.json, which also rebuilds the map's shapes`;
 
 function parseOptions() {
   const { values } = parseArgs({
@@ -61,6 +62,7 @@ async function buildBoundaries(options) {
   console.log(
     `Wrote ${file.boundarySource} boundaries to ${options.output} (${Math.round(json.length / 1000)} kB)`,
   );
+  if (path.resolve(options.output) === BUNDLED_FILE) await writeMapShapes(file);
 }
 
 try {

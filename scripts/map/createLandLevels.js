@@ -104,7 +104,8 @@ async function createLevel(land, level) {
       `-filter '${isAbroad}' + name=abroad`,
       `-filter '!(${isAbroad})' target=land + name=municipalities -sort code`,
       "-each 'county = code.slice(0, 2)' -dissolve county + name=countyLines -innerlines",
-      `-o output.json target=municipalities,abroad,countyLines format=topojson id-field=code drop-table quantization=${level.quantization}`,
+      "-dissolve target=municipalities + name=outline -lines",
+      `-o output.json target=municipalities,abroad,countyLines,outline format=topojson id-field=code drop-table quantization=${level.quantization}`,
     ].join(" "),
     { "land.json": removeSmallIslands(land, level) },
   );
@@ -117,7 +118,7 @@ async function createLevel(land, level) {
 
 /**
  * Clips the municipalities in `boundariesTopology` to the coastline. Returns one topology for each
- * level of detail, with the objects `municipalities`, `abroad` and `countyLines`.
+ * level of detail, with the objects `municipalities`, `abroad`, `countyLines` and `outline`.
  */
 export async function createLandLevels(boundariesTopology) {
   const land = await createLand(boundariesTopology);

@@ -4,7 +4,7 @@ import { findPointIndexes } from "./pointSets";
 import { getWorldSize } from "./viewport";
 
 // Up to this zoom, bins are made from one cached set of bins for the whole country.
-const OVERVIEW_ZOOM = 8;
+const OVERVIEW_ZOOM = 9;
 const OVERVIEW_BBOX = [5, 53, 30, 71];
 const overviewByPointSet = new WeakMap();
 
@@ -17,7 +17,7 @@ function getOverview(pointSet) {
 }
 
 function createBinFeatures({ coords, counts, indexes }, grid) {
-  const features = counts.map((count, binIndex) => {
+  return counts.map((count, binIndex) => {
     const lon = coords[2 * binIndex];
     const lat = coords[2 * binIndex + 1];
     return {
@@ -32,11 +32,6 @@ function createBinFeatures({ coords, counts, indexes }, grid) {
       },
     };
   });
-  // Supercluster is greedy. Starting from the largest bins keeps clusters on towns and stable in a pan.
-  return features.sort(
-    ({ properties: first }, { properties: second }) =>
-      second.count - first.count || first.index - second.index,
-  );
 }
 
 function mergeBin(cluster, bin) {
@@ -54,6 +49,7 @@ function mergeBin(cluster, bin) {
 export function clusterPoints(pointSet, { bbox, zoom, radius }) {
   const grid = createGrid(bbox, zoom);
   const points = zoom <= OVERVIEW_ZOOM ? getOverview(pointSet) : pointSet;
+  // Supercluster is greedy, so the order of the bins keeps clusters on towns and stable in a pan.
   const features = createBinFeatures(binPoints(points, grid), grid);
 
   return new Supercluster({

@@ -35,36 +35,38 @@ export function getCellIndex(grid, lon, lat) {
 }
 
 /**
- * Merges the points in each cell of `grid` into one bin at their centroid. `coords` is
- * `[lon, lat, lon, lat, ...]`. The result can be binned again on a coarser grid: `counts` has each
- * bin's point count, and `indexes` the original index of one of its points.
+ * Merges the points in each cell of `grid` into one bin, which lies on the first of them. `coords` is
+ * `[lon, lat, lon, lat, ...]`. Returns `coords`, `counts` and the original `indexes` of the bins, the
+ * largest first, so that binning them again on a coarser grid puts each bin on its largest town.
  */
 export function binPoints({ coords, counts, indexes }, grid) {
-  const { south, north } = grid;
-  const binNumberByCell = new Int32Array(grid.cellCount);
-  const bins = { coords: [], counts: [], indexes: [] };
-  const { coords: sums, counts: binCounts } = bins;
+  const { west, south, east, north, cellWidth, cellHeight, columnCount } = grid;
+  const cellCounts = new Int32Array(grid.cellCount);
+  const bins = [];
+  const pointCount = coords.length / 2;
 
-  for (let offset = 0; offset < coords.length; offset += 2) {
-    const lat = coords[offset + 1];
-    // This rejects most of the register without a call, which is slow with no JIT.
+  for (let index = 0; index < pointCount; index++) {
+    // This repeats getCellIndex, because with no JIT a call for each shelter is slow.
+    const lat = coords[2 * index + 1];
     if (lat < south || lat >= north) continue;
-    const lon = coords[offset];
-    const cellIndex = getCellIndex(grid, lon, lat);
-    if (cellIndex < 0) continue;
+    const lon = coords[2 * index];
+    if (lon < west || lon >= east) continue;
+    const row = ((lat - south) / cellHeight) | 0;
+    const cell = row * columnCount + (((lon - west) / cellWidth) | 0);
 
-    if (binNumberByCell[cellIndex] === 0) {
-      binNumberByCell[cellIndex] = binCounts.push(0);
-      sums.push(0, 0);
-      bins.indexes.push(indexes ? indexes[offset / 2] : offset / 2);
-    }
-    const binIndex = binNumberByCell[cellIndex] - 1;
-    const count = counts ? counts[offset / 2] : 1;
-    binCounts[binIndex] += count;
-    sums[2 * binIndex] += lon * count;
-    sums[2 * binIndex + 1] += lat * count;
+    if (cellCounts[cell] === 0) bins.push({ cell, index });
+    cellCounts[cell] += counts ? counts[index] : 1;
   }
 
-  bins.coords = sums.map((sum, offset) => sum / binCounts[offset >> 1]);
-  return bins;
+  bins.sort(
+    (first, second) => cellCounts[second.cell] - cellCounts[first.cell],
+  );
+  return {
+    coords: bins.flatMap(({ index }) => [
+      coords[2 * index],
+      coords[2 * index + 1],
+    ]),
+    counts: bins.map(({ cell }) => cellCounts[cell]),
+    indexes: bins.map(({ index }) => (indexes ? indexes[index] : index)),
+  };
 }

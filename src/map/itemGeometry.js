@@ -2,7 +2,6 @@ import { bbox as computeBbox } from "@turf/bbox";
 import { coordAll } from "@turf/meta";
 import { getRoadGeometry } from "@vardkase/domain/roadSection.js";
 import { mergeMunicipalities } from "./land";
-import { PIN_TYPES } from "./pins";
 import {
   COUNTY_DETAIL_LEVEL,
   createShapes,
@@ -11,11 +10,12 @@ import {
   simplifyShape,
 } from "./shapes";
 
+const POINT_SOURCES = ["traffic", "police"];
 const shapeLevelsByItem = new WeakMap();
 
 /** Returns whether `item` is drawn as a pin. Any other is drawn as an area. */
 export function isPointItem(item) {
-  return item.kind in PIN_TYPES && item.geometry !== null;
+  return POINT_SOURCES.includes(item.source) && item.geometry !== null;
 }
 
 /** Returns `[lon, lat]` of a point item's pin. */

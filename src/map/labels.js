@@ -1,5 +1,5 @@
 import { getTowns } from "./land";
-import { CLUSTER_SIZE } from "./pins";
+import { CLUSTER_SIZE, HALO_SIZE } from "./pins";
 import { createProjection, getViewportBbox, isInBbox } from "./viewport";
 
 export const LABEL_FONT_SIZE = 12;
@@ -9,7 +9,7 @@ const LABEL_HEIGHT = 16;
 // One town is considered for each square of this side, which keeps the density even at every zoom.
 const TOWN_SPACING_DP = 64;
 const MIN_ADDRESS_ZOOM = 15.5;
-const PIN_CLEARANCE = CLUSTER_SIZE / 2 + 1;
+const PIN_CLEARANCE = HALO_SIZE / 2;
 
 function doBoxesOverlap(first, second) {
   return (
@@ -32,6 +32,12 @@ function getCandidateBoxes({ text, x, y }) {
   ].map((shift) => ({ x: x + shift[0], y: y + shift[1], ...size }));
 }
 
+/** Far out, only towns that people know help them find their way. */
+function getTownCount(zoom) {
+  if (zoom >= 8) return Infinity;
+  return zoom >= 6 ? 280 : 90;
+}
+
 function selectTowns(viewport, project) {
   const bbox = getViewportBbox(viewport);
   const towns = [];
@@ -41,7 +47,7 @@ function selectTowns(viewport, project) {
         Math.abs(town.x - x) < TOWN_SPACING_DP &&
         Math.abs(town.y - y) < TOWN_SPACING_DP,
     );
-  for (const town of getTowns()) {
+  for (const town of getTowns().slice(0, getTownCount(viewport.zoom))) {
     if (!isInBbox(town[1], town[2], bbox)) continue;
     const point = project(town[1], town[2]);
     if (!isCrowded(point)) towns.push({ text: town[0], ...point });

@@ -45,7 +45,7 @@ export function getMunicipalityShapes(bbox, detailLevel) {
   }));
 }
 
-/** Returns the shapes of `name`, which is "abroad" or "countyLines". */
+/** Returns the shapes of `name`, which is "abroad", "countyLines" or "outline". */
 export function getBaseShapes(name, detailLevel) {
   const level = getLevel(detailLevel);
   return getCachedShapes(level, name, () =>

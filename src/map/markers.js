@@ -1,3 +1,4 @@
+import { boundaries } from "~/location/boundaries";
 import { clusterPoints } from "./clusters";
 import { getItemPosition } from "./itemGeometry";
 import { CLUSTER_SIZE, PIN_TYPES } from "./pins";
@@ -11,15 +12,18 @@ import {
 // A marker is `{ key, layer, count, lat, lon }`, with `cluster` if `count` is over 1, and
 // otherwise with `member` and `type`, a key of PIN_TYPES.
 
-// Leaves room for the position and the selection within 200 native markers.
-const MAX_MARKER_COUNT = 197;
+// With the VMAs, the position, and the selection and its halo, this makes 200 native markers.
+const MAX_POINT_MARKER_COUNT = 187;
+const MAX_VMA_MARKER_COUNT = 10;
+// Closer in, a pin would read as the site of the danger, which a VMA does not state.
+const MAX_VMA_MARKER_ZOOM = 8;
 const RADIUS_GROWTH = 1.3;
-const MIN_SPACING_DP = CLUSTER_SIZE - 6;
-const MAX_SHIFT_DP = MIN_SPACING_DP + 1;
+const MIN_SPACING_DP = CLUSTER_SIZE - 4;
+const MAX_SHIFT_DP = 1.4 * MIN_SPACING_DP;
 const DIRECTION_COUNT = 8;
 
 // The shifts that a covered marker tries, the shortest first.
-const SHIFTS = [1 / 3, 2 / 3, 1].flatMap((share) =>
+const SHIFTS = [0.25, 0.5, 0.75, 1].flatMap((share) =>
   Array.from({ length: DIRECTION_COUNT }, (_, index) => {
     const angle = Math.PI * (1 + (2 * index) / DIRECTION_COUNT);
     const distance = share * MAX_SHIFT_DP;
@@ -30,7 +34,7 @@ const SHIFTS = [1 / 3, 2 / 3, 1].flatMap((share) =>
 /** Clusters are wide far out, so that the warning areas under them stay visible. */
 function getClusterRadius(zoom) {
   if (zoom >= 16) return 36;
-  return zoom >= 11 ? 64 : 88;
+  return zoom >= 8 ? 60 : 96;
 }
 
 /** Returns the marker of one FeedItem or Shelter, at its own position. */
@@ -44,6 +48,24 @@ export function createMemberMarker(member) {
   return { key, layer, type, member, count: 1, lat, lon };
 }
 
+/** Far out a municipality is smaller than a pin, so a local VMA gets a pin of its own. */
+export function createVmaMarkers(items, zoom) {
+  if (zoom >= MAX_VMA_MARKER_ZOOM) return [];
+  return items
+    .filter(
+      ({ kind, areas }) => kind === "vma" && boundaries.getCenter(areas[0]),
+    )
+    .slice(0, MAX_VMA_MARKER_COUNT)
+    .map((member) => ({
+      key: `vma:${member.id}`,
+      layer: "warnings",
+      type: "vma",
+      member,
+      count: 1,
+      ...boundaries.getCenter(member.areas[0]),
+    }));
+}
+
 function createMarker(cluster) {
   const { pointSet, index, count, lat, lon } = cluster;
   if (count === 1) return createMemberMarker(pointSet.getMember(index));
@@ -55,7 +77,7 @@ function clusterWithinLimit(pointSets, { bbox, zoom, radius }) {
   const clusters = pointSets.flatMap((pointSet) =>
     clusterPoints(pointSet, { bbox, zoom, radius }),
   );
-  return clusters.length <= MAX_MARKER_COUNT
+  return clusters.length <= MAX_POINT_MARKER_COUNT
     ? clusters
     : clusterWithinLimit(pointSets, {
         bbox,
@@ -65,7 +87,7 @@ function clusterWithinLimit(pointSets, { bbox, zoom, radius }) {
 }
 
 // The police give only a municipality's or a county's centre.
-function hasExactPosition({ count, layer }) {
+export function hasExactPosition({ count, layer }) {
   return count === 1 && layer !== "police";
 }
 

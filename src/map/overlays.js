@@ -1,9 +1,11 @@
 import { compareByLevel } from "@vardkase/domain/feedItem.js";
 import { getItemShapes } from "./itemGeometry";
 import { getMunicipalityShapes, HAS_OFFICIAL_BORDERS } from "./land";
-import { createMarkers } from "./markers";
+import { createMarkers, createVmaMarkers, hasExactPosition } from "./markers";
 import { getDetailLevel, selectShapes } from "./shapes";
 import { addOverscan, getViewportBbox } from "./viewport";
+
+const MIN_CLOSE_UP_ZOOM = 11.5;
 
 function createShading(fireRiskIndexes, bbox, detailLevel) {
   if (fireRiskIndexes === null) return [];
@@ -34,6 +36,8 @@ function createAreas(areaItems, bbox, detailLevel) {
  * - `position`: the user's, or null.
  * - `markers`: the pins and clusters of `pointSets`; see markers.js.
  * - `selectedMarker`: drawn on its own even where it is part of a cluster, or null.
+ *
+ * `isCloseUp` tells a renderer to fade the fills.
  */
 export function createOverlays({
   viewport,
@@ -45,8 +49,16 @@ export function createOverlays({
 }) {
   const bbox = getViewportBbox(addOverscan(viewport));
   const detailLevel = getDetailLevel(viewport.zoom);
-  const fixedPositions = position ? [position] : [];
-  const markers = createMarkers({ pointSets, viewport, fixedPositions });
+  const vmaMarkers = createVmaMarkers(areaItems, viewport.zoom);
+  const fixedPositions = [
+    position,
+    selectedMarker && hasExactPosition(selectedMarker) && selectedMarker,
+    ...vmaMarkers,
+  ].filter(Boolean);
+  const markers = [
+    ...createMarkers({ pointSets, viewport, fixedPositions }),
+    ...vmaMarkers,
+  ];
   const isSelected = ({ key }) => key === selectedMarker?.key;
 
   return {
@@ -55,5 +67,6 @@ export function createOverlays({
     position,
     markers: markers.filter((marker) => !isSelected(marker)),
     selectedMarker: markers.find(isSelected) ?? selectedMarker,
+    isCloseUp: viewport.zoom >= MIN_CLOSE_UP_ZOOM,
   };
 }

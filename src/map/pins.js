@@ -6,6 +6,7 @@ export const HALO_SIZE = 48;
 
 /** The icon of each pin type. A type is a FeedItem's `kind`, or "shelter". */
 export const PIN_TYPES = {
+  vma: { layer: "warnings", icon: "bullhorn" },
   accident: { layer: "traffic", icon: "car-emergency" },
   roadwork: { layer: "traffic", icon: "traffic-cone" },
   closure: { layer: "traffic", icon: "minus-circle" },

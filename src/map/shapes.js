@@ -12,7 +12,7 @@ import simplify from "simplify-js";
 // `tolerance` is in degrees of latitude, and about 1 dp at `maxZoom`.
 const DETAIL_LEVELS = [
   { maxZoom: 6.5, tolerance: 0.01 },
-  { maxZoom: 8.5, tolerance: 0.002 },
+  { maxZoom: 9, tolerance: 0.002 },
   { maxZoom: Infinity, tolerance: 0 },
 ];
 export const COUNTY_DETAIL_LEVEL = 1;

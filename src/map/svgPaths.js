@@ -51,7 +51,7 @@ function formatGrid(viewport) {
   ].join("");
 }
 
-/** Returns the SVG path data of the base map: `{ land, abroad, countyLines, grid }`. */
+/** Returns the SVG path data of the base map: `{ land, abroad, countyLines, outline, grid }`. */
 export function createBasePaths(viewport) {
   const formatPath = createPathFormatter(viewport);
   const detailLevel = getDetailLevel(viewport.zoom);
@@ -60,6 +60,7 @@ export function createBasePaths(viewport) {
     land: formatPath(land.flatMap(({ shapes }) => shapes)),
     abroad: formatPath(getBaseShapes("abroad", detailLevel)),
     countyLines: formatPath(getBaseShapes("countyLines", detailLevel)),
+    outline: formatPath(getBaseShapes("outline", detailLevel)),
     grid: formatGrid(viewport),
   };
 }

@@ -1,10 +1,11 @@
 import { LEVEL_STYLES } from "./colors.js";
 
 const LIGHT_MAP_COLORS = {
-  sea: "#cfe3f3",
+  sea: "#c6def3",
   land: "#dfe8dc",
   abroad: "#eef0ea",
-  countyLine: "#9fb0a0",
+  outline: "rgba(24, 78, 130, 0.35)",
+  countyLine: "#8da08f",
   municipalityLine: "#ffffff",
   gridLine: "rgba(20, 41, 75, 0.06)",
   label: "#34496b",
@@ -16,28 +17,42 @@ const LIGHT_MAP_COLORS = {
     yellow: "#a37800",
     none: "#1864ab",
   },
+  areaOpacities: { vma: 0.5, red: 0.38, orange: 0.34, yellow: 0.3, none: 0.14 },
+  shadingOpacity: 0.9,
+  noForecastOpacity: 0.6,
 };
 
 const DARK_MAP_COLORS = {
-  sea: "#0b1a2b",
-  land: "#24323f",
-  abroad: "#17212c",
+  sea: "#0a1a30",
+  land: "#273644",
+  abroad: "#1a242f",
+  outline: "rgba(165, 200, 235, 0.4)",
   countyLine: "#5b6f86",
   municipalityLine: "#3a4a5c",
   gridLine: "rgba(233, 240, 248, 0.06)",
   label: "#d3deec",
   labelHalo: "#141d28",
   areaStrokes: {
-    vma: "#ffc9c9",
-    red: "#ff6b6b",
+    vma: "#ff4d5e",
+    red: "#ff8787",
     orange: "#ff922b",
     yellow: "#ffd43b",
     none: "#74c0fc",
   },
+  areaOpacities: {
+    vma: 0.45,
+    red: 0.3,
+    orange: 0.24,
+    yellow: 0.16,
+    none: 0.12,
+  },
+  shadingOpacity: 0.75,
+  noForecastOpacity: 0.15,
 };
 
 // Pins are the same in both themes: their white ring separates them from any base map.
 export const PIN_COLORS = {
+  warnings: LEVEL_STYLES.vma.fill,
   traffic: "#343a40",
   police: "#364fc7",
   shelters: "#087f5b",
@@ -46,13 +61,8 @@ export const PIN_COLORS = {
   content: "#ffffff",
 };
 
-const AREA_OPACITY_BY_LEVEL = {
-  vma: 0.5,
-  red: 0.4,
-  orange: 0.38,
-  yellow: 0.36,
-  none: 0.16,
-};
+// Close up, one area covers the whole view.
+const CLOSE_UP_OPACITY_RATIO = 0.24;
 const TRANSPARENT = "#00000000";
 
 export function getMapColors(isDark) {
@@ -71,18 +81,29 @@ export function withOpacity(color, opacity) {
  */
 export function getAreaStyle(
   { level, isLine, isApproximate },
-  { isDark, hasShading },
+  { shading, isCloseUp },
+  isDark,
 ) {
-  const stroke = getMapColors(isDark).areaStrokes[level];
-  const color = LEVEL_STYLES[level]?.fill ?? stroke;
+  const { areaStrokes, areaOpacities } = getMapColors(isDark);
+  const stroke = areaStrokes[level];
   if (isLine) return { fill: TRANSPARENT, stroke, strokeWidth: 5 };
-  if (hasShading) return { fill: TRANSPARENT, stroke, strokeWidth: 3 };
-  const fill = withOpacity(color, AREA_OPACITY_BY_LEVEL[level]);
-  return { fill, stroke, strokeWidth: isApproximate ? 0 : 2 };
+  if (shading.length > 0)
+    return { fill: TRANSPARENT, stroke, strokeWidth: 2.5 };
+
+  // The dark reds would vanish on a dark map.
+  const color = isDark ? stroke : (LEVEL_STYLES[level]?.fill ?? stroke);
+  const opacity =
+    areaOpacities[level] * (isCloseUp ? CLOSE_UP_OPACITY_RATIO : 1);
+  return {
+    fill: withOpacity(color, opacity),
+    stroke,
+    strokeWidth: isApproximate ? 0 : 2,
+  };
 }
 
-/** Returns the opacity of the fire risk `index` on the SVG map. No forecast (null) is only a veil. */
-export function getShadingOpacity(index, isDark) {
-  if (!isDark) return 0.9;
-  return index === null ? 0.2 : 0.7;
+/** Returns the opacity of the fire risk `index`. No forecast (null) is only a veil. */
+export function getShadingOpacity(index, { isDark, isCloseUp }) {
+  const { shadingOpacity, noForecastOpacity } = getMapColors(isDark);
+  const opacity = index === null ? noForecastOpacity : shadingOpacity;
+  return opacity * (isCloseUp ? CLOSE_UP_OPACITY_RATIO : 1);
 }

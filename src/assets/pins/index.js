@@ -1,5 +1,6 @@
 // Written by `npm run build:pins`.
 export const PIN_BITMAPS = {
+  vma: require("./vma.png"),
   accident: require("./accident.png"),
   roadwork: require("./roadwork.png"),
   closure: require("./closure.png"),

@@ -2,10 +2,10 @@ import { Path } from "react-native-svg";
 import { useTheme } from "~/theme";
 import { getAreaStyle } from "~/theme/mapColors";
 
-export default function AreaLayer({ areas, hasShading, formatPath }) {
+export default function AreaLayer({ overlays, formatPath }) {
   const { dark: isDark } = useTheme();
 
-  return areas.flatMap(({ item, shapes, isApproximate }) =>
+  return overlays.areas.flatMap(({ item, shapes, isApproximate }) =>
     [false, true].map((isLine) => {
       const path = formatPath(
         shapes.filter((shape) => shape.isLine === isLine),
@@ -20,7 +20,8 @@ export default function AreaLayer({ areas, hasShading, formatPath }) {
             strokeLinejoin="round"
             {...getAreaStyle(
               { level: item.level, isLine, isApproximate },
-              { isDark, hasShading },
+              overlays,
+              isDark,
             )}
           />
         )

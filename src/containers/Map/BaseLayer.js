@@ -1,7 +1,7 @@
 import { Path } from "react-native-svg";
 import { HAS_OFFICIAL_BORDERS } from "~/map/land";
 
-/** The land, and above `children` (the shading) the borders. `paths` is from createBasePaths. */
+/** The land, and above `children` (shading and areas) the lines. `paths` is from createBasePaths. */
 export default function BaseLayer({ paths, colors, children }) {
   return (
     <>
@@ -24,6 +24,13 @@ export default function BaseLayer({ paths, colors, children }) {
         strokeWidth={1}
         strokeLinejoin="round"
         strokeDasharray={HAS_OFFICIAL_BORDERS ? undefined : [2, 4]}
+      />
+      <Path
+        d={paths.outline}
+        fill="none"
+        stroke={colors.outline}
+        strokeWidth={0.8}
+        strokeLinejoin="round"
       />
       <Path d={paths.grid} fill="none" stroke={colors.gridLine} />
     </>

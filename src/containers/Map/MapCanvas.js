@@ -16,7 +16,7 @@ function MapCanvas({ viewport, overlays }) {
   const colors = getMapColors(useTheme().dark);
   const basePaths = useMemo(() => createBasePaths(viewport), [viewport]);
   const formatPath = createPathFormatter(viewport);
-  const { shading, areas, position, markers, selectedMarker } = overlays;
+  const { position, markers, selectedMarker } = overlays;
   const { width, height } = viewport;
   const labels = createLabels(
     viewport,
@@ -30,13 +30,9 @@ function MapCanvas({ viewport, overlays }) {
     >
       <Svg width={width} height={height}>
         <BaseLayer paths={basePaths} colors={colors}>
-          <ShadingLayer shading={shading} formatPath={formatPath} />
+          <ShadingLayer overlays={overlays} formatPath={formatPath} />
+          <AreaLayer overlays={overlays} formatPath={formatPath} />
         </BaseLayer>
-        <AreaLayer
-          areas={areas}
-          hasShading={shading.length > 0}
-          formatPath={formatPath}
-        />
         <LabelLayer labels={labels} colors={colors} />
       </Svg>
       <MarkerLayer viewport={viewport} overlays={overlays} />

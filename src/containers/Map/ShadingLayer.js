@@ -5,8 +5,9 @@ import { getFireRiskColors } from "~/theme/fireRiskColors";
 import { getShadingOpacity } from "~/theme/mapColors";
 
 /** Each index is one path, so that no seam shows between municipalities that share it. */
-export default function ShadingLayer({ shading, formatPath }) {
-  const { dark } = useTheme();
+export default function ShadingLayer({ overlays, formatPath }) {
+  const { dark: isDark } = useTheme();
+  const { shading, isCloseUp } = overlays;
   if (shading.length === 0) return null;
 
   return [null, ...FIRE_RISK_INDEXES].map((index) => (
@@ -18,7 +19,7 @@ export default function ShadingLayer({ shading, formatPath }) {
           .map(({ shape }) => shape),
       )}
       fill={getFireRiskColors(index).fill}
-      fillOpacity={getShadingOpacity(index, dark)}
+      fillOpacity={getShadingOpacity(index, { isDark, isCloseUp })}
       fillRule="evenodd"
     />
   ));

@@ -2,11 +2,14 @@ import { getLevelRank } from "@vardkase/domain/levels.js";
 import { memo } from "react";
 import { Polygon, Polyline } from "react-native-maps";
 import { getFireRiskColors } from "~/theme/fireRiskColors";
-import { getAreaStyle, withOpacity } from "~/theme/mapColors";
+import {
+  getAreaStyle,
+  getShadingOpacity,
+  withOpacity,
+} from "~/theme/mapColors";
 
 // Roads and names on the base map must show through the shading.
-const SHADING_OPACITY = 0.55;
-const NO_FORECAST_OPACITY = 0.25;
+const SHADING_OPACITY_RATIO = 0.65;
 
 // A shape is never tappable: on iOS its press has no coordinate. The screen hit-tests the map's press.
 const GoogleShape = memo(function GoogleShape({
@@ -27,14 +30,15 @@ const GoogleShape = memo(function GoogleShape({
   );
 });
 
-function getShadingStyle(riskIndex) {
-  const opacity = riskIndex === null ? NO_FORECAST_OPACITY : SHADING_OPACITY;
+function getShadingStyle(riskIndex, conditions) {
+  const opacity =
+    SHADING_OPACITY_RATIO * getShadingOpacity(riskIndex, conditions);
   const fill = withOpacity(getFireRiskColors(riskIndex).fill, opacity);
   return { fill, stroke: fill, strokeWidth: 0 };
 }
 
-export default function GoogleShapes({ overlays: { shading, areas }, isDark }) {
-  const hasShading = shading.length > 0;
+export default function GoogleShapes({ overlays, isDark }) {
+  const { shading, areas, isCloseUp } = overlays;
   return (
     <>
       {shading.map(({ shape, riskIndex }) => (
@@ -42,7 +46,7 @@ export default function GoogleShapes({ overlays: { shading, areas }, isDark }) {
           key={shape.key}
           shape={shape}
           zIndex={0}
-          {...getShadingStyle(riskIndex)}
+          {...getShadingStyle(riskIndex, { isDark, isCloseUp })}
         />
       ))}
       {areas.flatMap(({ item: { level }, shapes, isApproximate }) =>
@@ -53,7 +57,8 @@ export default function GoogleShapes({ overlays: { shading, areas }, isDark }) {
             zIndex={1 + getLevelRank(level)}
             {...getAreaStyle(
               { level, isLine: shape.isLine, isApproximate },
-              { isDark, hasShading },
+              overlays,
+              isDark,
             )}
           />
         )),

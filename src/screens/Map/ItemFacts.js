@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: 8,
     rowGap: 4,
+    marginTop: 4,
   },
   text: { flexShrink: 1 },
 });

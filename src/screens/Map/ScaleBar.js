@@ -1,7 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Text from "~/components/Text";
-import { formatDistance } from "~/i18n/format";
 import { getMetersPerDp } from "~/map/viewport";
 import { SCREEN_PADDING, useTheme } from "~/theme";
 import { getMapColors } from "~/theme/mapColors";
@@ -15,7 +13,6 @@ function getRoundDistance(maxMeters) {
 }
 
 export default function ScaleBar({ viewport }) {
-  const { t } = useTranslation();
   const { label: color } = getMapColors(useTheme().dark);
   const metersPerDp = getMetersPerDp(viewport);
   const meters = getRoundDistance(MAX_WIDTH * metersPerDp);
@@ -34,7 +31,7 @@ export default function ScaleBar({ viewport }) {
         color={color}
         allowFontScaling={false}
       >
-        {formatDistance(meters, t)}
+        {meters < 1000 ? `${meters} m` : `${meters / 1000} km`}
       </Text>
     </View>
   );

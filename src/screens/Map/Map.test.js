@@ -1,0 +1,318 @@
+import { act, screen, within } from "@testing-library/react-native";
+import { MINUTE_MS } from "@vardkase/domain/time.js";
+import { createFakeServices } from "../../../dev/services/createFakeServices";
+import {
+  createBurnBan,
+  createFireRiskPayload,
+  OUT_OF_SEASON_INDEXES,
+} from "../../../dev/testing/fireRiskFixtures";
+import { createVma, getIsoTime } from "../../../dev/testing/fixtures";
+import {
+  fireMapGesture,
+  getSvgMapProps,
+  tapMap,
+} from "../../../dev/testing/mapControls";
+import {
+  createAreaWarning,
+  createPolicePin,
+  INLAND_POINT,
+  SEA_POINT,
+} from "../../../dev/testing/mapFixtures";
+import {
+  openTab,
+  pressControl,
+  renderApp,
+} from "../../../dev/testing/renderApp";
+import { createShelterPayload } from "../../../dev/testing/shelterFixtures";
+import { advanceTime } from "../../../dev/testing/startRuntime";
+import { createTrafficItem } from "../../../dev/testing/trafficFixtures";
+
+const FORECAST_DATES = [
+  "13 jan",
+  "14 jan",
+  "15 jan",
+  "16 jan",
+  "17 jan",
+  "18 jan",
+];
+const OPEN_LIST = "Visa kartbilden som lista";
+
+let services;
+
+beforeEach(() => {
+  services = createFakeServices();
+  services.relay.setPayload("fire-risk", createFireRiskPayload());
+  services.relay.setPayload("shelters", createShelterPayload([{}]));
+});
+
+async function openMap() {
+  await renderApp(services);
+  await openTab("Karta");
+}
+
+async function tapFireRiskLayer(point) {
+  await openMap();
+  await pressControl("Brandrisk");
+  await tapMap(point);
+  return within(screen.getByTestId("fire-risk-sheet"));
+}
+
+function expectForecastRows(sheet, expectedTexts) {
+  const rows = sheet.getAllByTestId("fire-risk-day");
+  expect(rows).toHaveLength(6);
+  rows.forEach((row, index) =>
+    expect(row).toHaveAccessibleName(
+      new RegExp(`${FORECAST_DATES[index]}.*${expectedTexts[index]}`),
+    ),
+  );
+}
+
+const getMarkerLayers = () =>
+  getSvgMapProps().overlays.markers.map(({ layer }) => layer);
+
+describe("the fire risk layer", () => {
+  test("acceptance check 8: in season, a tap shows six dated rows and the burning ban", async () => {
+    services.relay.setPayload(
+      "fire-risk",
+      createFireRiskPayload(createBurnBan()),
+    );
+
+    const sheet = await tapFireRiskLayer(INLAND_POINT);
+
+    expect(sheet.getByRole("header", { name: "Sundsvall" })).toBeVisible();
+    expectForecastRows(
+      sheet,
+      ["5", "5E", "4", "3", "2", "1"].map((level) => `nivå ${level},`),
+    );
+    expect(sheet.getByText("Eldningsförbud")).toBeVisible();
+  });
+
+  test("acceptance check 8: out of season, a tap shows six dated rows without a forecast and the ban status", async () => {
+    services.relay.setPayload(
+      "fire-risk",
+      createFireRiskPayload({ indexes: OUT_OF_SEASON_INDEXES }),
+    );
+
+    const sheet = await tapFireRiskLayer(INLAND_POINT);
+
+    expectForecastRows(sheet, Array(6).fill("Ingen prognos"));
+    expect(sheet.getByText("Inget eldningsförbud registrerat")).toBeVisible();
+  });
+
+  test("a tap at sea says so", async () => {
+    const sheet = await tapFireRiskLayer(SEA_POINT);
+
+    expect(sheet.getByText("Till havs eller utomlands")).toBeVisible();
+  });
+
+  test("the list leads to a municipality's forecast without a tap on the map", async () => {
+    await openMap();
+    await pressControl("Brandrisk");
+    await pressControl(OPEN_LIST);
+
+    await pressControl(/^Timrå/);
+
+    expect(screen.getAllByTestId("fire-risk-day")).toHaveLength(6);
+  });
+});
+
+describe("areas and pins", () => {
+  test("an area opens a sheet that leads to Item detail", async () => {
+    services.relay.setItems("weather", [createAreaWarning()]);
+    await openMap();
+
+    await tapMap(INLAND_POINT);
+    await pressControl("Visa detaljer");
+
+    expect(
+      within(screen.getByTestId("item-detail-screen")).getByText("Snöfall"),
+    ).toBeVisible();
+  });
+
+  test("a shelter's pin opens a sheet that leads to Directions", async () => {
+    services.relay.setPayload("shelters", createShelterPayload([INLAND_POINT]));
+    await openMap();
+
+    await tapMap(INLAND_POINT);
+    await pressControl("Vägbeskrivning");
+
+    expect(services.linking.openedUrls).toEqual([
+      expect.stringContaining("62.45"),
+    ]);
+  });
+
+  test("police events that share a point open as a list", async () => {
+    services.relay.setItems(
+      "police",
+      ["Brand", "Stöld"].map((eventType) =>
+        createPolicePin(INLAND_POINT, { eventType }),
+      ),
+    );
+    await openMap();
+
+    await tapMap(INLAND_POINT);
+
+    expect(
+      screen.getByRole("header", { name: "2 på samma plats" }),
+    ).toBeVisible();
+    expect(screen.getAllByText(/Ungefärlig plats/)).toHaveLength(2);
+  });
+
+  test("a VMA that is withdrawn leaves the map and its open sheet", async () => {
+    services.relay.setItems("vma", [createVma()]);
+    await openMap();
+    await tapMap(INLAND_POINT);
+    expect(screen.getByTestId("map-pin-sheet")).toBeVisible();
+
+    services.relay.setItems("vma", [
+      createVma({ id: "vma:cancel", level: "none", endedAt: getIsoTime() }),
+    ]);
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.queryByTestId("map-pin-sheet")).toBeNull();
+    expect(getSvgMapProps().overlays.areas).toEqual([]);
+  });
+
+  test("the list holds what is in view and nothing else", async () => {
+    services.relay.setItems("weather", [createAreaWarning()]);
+    services.relay.setItems(
+      "traffic",
+      [5, 300].map((distanceKm) => createTrafficItem({ distanceKm })),
+    );
+    await openMap();
+
+    await pressControl(OPEN_LIST);
+
+    const rows = screen.getAllByTestId("map-list-row");
+    expect(rows).toHaveLength(3);
+    [/Snöfall/, /Kilometer 5/, /Storgatan 24/].forEach((text, index) =>
+      expect(rows[index]).toHaveTextContent(text),
+    );
+  });
+
+  test("a layer that is turned off stays off after a restart", async () => {
+    services.relay.setItems("traffic", [createTrafficItem()]);
+    await openMap();
+
+    await pressControl("Trafik");
+    await openMap();
+
+    expect(getMarkerLayers()).toEqual(["shelters"]);
+  });
+});
+
+describe("the camera", () => {
+  test("opens on the municipality, and moves to the position only on request", async () => {
+    services.location.position = INLAND_POINT;
+    await openMap();
+    expect(getSvgMapProps().viewport.lon).toBeCloseTo(17.31, 1);
+
+    await pressControl("Visa min plats");
+
+    expect(getSvgMapProps().viewport).toMatchObject({
+      ...INLAND_POINT,
+      zoom: 14,
+    });
+  });
+
+  test("the locate button offers the system settings when location is denied", async () => {
+    services.location.condition = "denied";
+    await openMap();
+
+    await pressControl("Visa min plats");
+    await pressControl("Öppna telefonens inställningar");
+
+    expect(services.linking.openSettingsCount).toBe(1);
+  });
+
+  test("follows a pan", async () => {
+    await openMap();
+    const { lon } = getSvgMapProps().viewport;
+
+    await fireMapGesture(
+      "pan",
+      [0, 0, 32, 64].map((translationX) => ({ translationX, translationY: 0 })),
+    );
+
+    expect(getSvgMapProps().viewport.lon).toBeCloseTo(
+      lon - (64 * 360) / 2 ** 17,
+    );
+  });
+
+  test("follows a pinch", async () => {
+    await openMap();
+
+    await fireMapGesture(
+      "pinch",
+      [1, 1, 2, 4].map((scale) => ({ scale })),
+    );
+
+    expect(getSvgMapProps().viewport.zoom).toBeCloseTo(11);
+  });
+
+  test("Show on map frames the item and turns its layer on", async () => {
+    const item = createTrafficItem({
+      distanceKm: 300,
+      validFrom: getIsoTime(1),
+    });
+    services.relay.setItems("traffic", [item]);
+    await openMap();
+    await pressControl("Trafik");
+    act(() =>
+      services.linking.receiveUrl(`vardkase://item/${item.incidentId}`),
+    );
+    await advanceTime(1000);
+
+    await pressControl("Visa på karta");
+
+    const { viewport, overlays } = getSvgMapProps();
+    expect(viewport.lat).toBeCloseTo(item.geometry.coordinates[1]);
+    expect(overlays.selectedMarker.member.id).toBe(item.id);
+    expect(screen.getByRole("button", { name: "Trafik" })).toBeSelected();
+  });
+
+  test("Shelters opens the map on the chosen shelter", async () => {
+    services.relay.setPayload("shelters", createShelterPayload([INLAND_POINT]));
+    await renderApp(services);
+    await openTab("Skyddsrum");
+
+    await pressControl("Karta");
+
+    const { viewport, overlays } = getSvgMapProps();
+    expect(viewport).toMatchObject({ ...INLAND_POINT, zoom: 17 });
+    expect(overlays.selectedMarker.type).toBe("shelter");
+  });
+});
+
+describe("data that is not current", () => {
+  test("with current data the list says that no warning is in view", async () => {
+    await openMap();
+
+    await pressControl(OPEN_LIST);
+
+    expect(screen.getByText("Inga varningar i kartbilden.")).toBeVisible();
+  });
+
+  test("offline, the map and its list say that warnings may be missing", async () => {
+    await renderApp(services);
+    services.connectivity.isOnline = false;
+    await openMap();
+    expect(screen.getByText("Offline – visar data från 14:32")).toBeVisible();
+    expect(screen.getByText("Varningar kan saknas")).toBeVisible();
+
+    await pressControl(OPEN_LIST);
+
+    expect(
+      screen.getByText(/Appen vet inte om det finns varningar/),
+    ).toBeVisible();
+    expect(screen.queryByText(/^Inga /)).toBeNull();
+  });
+
+  test("while the warnings load, the map says so", async () => {
+    services.relay.fault = "stalled";
+
+    await openMap();
+
+    expect(screen.getByText("Hämtar varningar …")).toBeVisible();
+  });
+});
