@@ -1,21 +1,19 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { ProgressBar } from "react-native-paper";
+import { StyleSheet, View } from "react-native";
 import Card from "~/components/Card";
+import ProgressBar from "~/components/ProgressBar";
 import Text from "~/components/Text";
-import { createThemedStyles } from "~/theme";
 
 /** The progress, from 0 to 1, of the register's first download or of an update. */
 export default function DownloadCard({ progress, isUpdate }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const title = t(
     isUpdate ? "shelters.download.updateTitle" : "shelters.download.title",
   );
 
   return (
     <Card contentStyle={styles.card} testID="shelter-download-card">
-      <View style={styles.heading}>
+      <View accessible style={styles.heading}>
         <Text variant="cardTitle" style={styles.title}>
           {title}
         </Text>
@@ -25,22 +23,14 @@ export default function DownloadCard({ progress, isUpdate }) {
           })}
         </Text>
       </View>
-      <View style={styles.track}>
-        <ProgressBar
-          aria-label={title}
-          progress={progress}
-          style={styles.bar}
-        />
-      </View>
+      <ProgressBar ratio={progress} />
       {!isUpdate && <Text variant="note">{t("shelters.download.text")}</Text>}
     </Card>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: 10 },
   heading: { flexDirection: "row", alignItems: "center", gap: 12 },
   title: { flex: 1 },
-  track: { height: 8 },
-  bar: { height: 8, borderRadius: 4, backgroundColor: colors.outlineVariant },
-}));
+});

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import { useAppStore } from "~/hooks/useAppStore";
@@ -5,29 +6,38 @@ import { useLinks } from "~/hooks/useLinks";
 
 /**
  * Calls `onLocate`, which resolves to the location status, and says why that failed.
- * After a refusal the OS does not ask again, so the phone's settings open.
+ * After a refusal the OS does not ask again, so the button leads to the phone's settings.
  */
 export default function LocateButton({ label, onLocate, ...props }) {
   const { t } = useTranslation();
   const { openSettings } = useLinks();
-  const isLocating = useAppStore(
-    "location",
-    ({ status }) => status === "locating",
-  );
+  const locationStatus = useAppStore("location", (state) => state.status);
+  const [isRefused, setIsRefused] = useState(false);
   const showMessage = useAppStore("navigation", (state) => state.showMessage);
 
   async function locate() {
     const status = await onLocate();
-    if (status === "denied") openSettings();
+    if (status === "denied") setIsRefused(true);
     else if (status !== "found") showMessage(t(`shelters.location.${status}`));
   }
 
+  if (isRefused && locationStatus === "denied") {
+    return (
+      <Button
+        mode="tonal"
+        icon="cog-outline"
+        label={t("common.openSystemSettings")}
+        onPress={openSettings}
+        {...props}
+      />
+    );
+  }
   return (
     <Button
       mode="tonal"
       icon="crosshairs-gps"
       label={label ?? t("shelters.useLocation")}
-      isLoading={isLocating}
+      isLoading={locationStatus === "locating"}
       onPress={locate}
       {...props}
     />

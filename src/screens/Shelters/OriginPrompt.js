@@ -18,7 +18,6 @@ export default function OriginPrompt({ onLocate, onOpenPicker }) {
   return (
     <ScrollContent>
       <RegisterStatus />
-      <AdviceNotice />
       <StateMessage
         icon="map-marker-question-outline"
         title={t("shelters.whereAreYou")}
@@ -39,6 +38,7 @@ export default function OriginPrompt({ onLocate, onOpenPicker }) {
           <LocateButton mode="text" onLocate={onLocate} />
         </View>
       </StateMessage>
+      <AdviceNotice />
     </ScrollContent>
   );
 }

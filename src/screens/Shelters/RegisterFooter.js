@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Text from "~/components/Text";
+import ListNote from "~/components/ListNote";
 import { useDataset } from "~/hooks/useDataset";
 import { useNow } from "~/hooks/useNow";
 import { formatTime } from "~/i18n/format";
@@ -19,15 +19,15 @@ export default function RegisterFooter({ register, hasDistances }) {
 
   return (
     <View style={styles.footer}>
-      <Text variant="secondary">{remarks.filter(Boolean).join(" ")}</Text>
-      <Text variant="secondary">{t("shelters.footer.source")}</Text>
-      <Text variant="secondary">
+      <ListNote>{remarks.filter(Boolean).join(" ")}</ListNote>
+      <ListNote>{t("shelters.footer.source")}</ListNote>
+      <ListNote>
         {t("common.updated", {
           time: formatTime(fetchedAt ?? changedAt, now, t),
         })}
-      </Text>
+      </ListNote>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ footer: { gap: 4, marginHorizontal: 4 } });
+const styles = StyleSheet.create({ footer: { gap: 4 } });
