@@ -40,6 +40,12 @@ describe("datasets", () => {
     });
   }
 
+  test("a query string is ignored", async () => {
+    const response = await fetch(`${relay.url}/v1/datasets/news?time=1`);
+
+    assert.deepEqual(await response.json(), await (await fetchNews()).json());
+  });
+
   test("a 304 carries the headers of the 200", async () => {
     const { headers } = await fetchNews();
 

@@ -1,6 +1,8 @@
+import { createServer } from "node:http";
 import { SECOND_MS } from "@vardkase/domain/time.js";
 import Fastify from "fastify";
-import { addDatasetRoutes } from "./datasetRoutes.js";
+import { createDatasetResponder } from "./createDatasetResponder.js";
+import { addDatasetRoutes, getDatasetPath } from "./datasetRoutes.js";
 import { COMMON_HEADERS, sendNotFound } from "./replies.js";
 import { addStatusRoutes } from "./statusRoutes.js";
 import { addTopicRoutes } from "./topicRoutes.js";
@@ -16,6 +18,24 @@ const PREFLIGHT_HEADERS = {
   "access-control-max-age": "86400",
 };
 
+/** Nearly every request is a plain GET of a dataset, which is answered without Fastify's overhead. */
+function createNodeServer(responders, routeRequest) {
+  const options = {
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    headersTimeout: REQUEST_TIMEOUT_MS,
+    connectionsCheckingInterval: REQUEST_TIMEOUT_MS / 2,
+    // IDLE_TIMEOUT_MS closes idle connections too, without two new timers for each request.
+    keepAliveTimeout: 0,
+  };
+  const server = createServer(options, (request, response) => {
+    const respond = request.method === "GET" && responders.get(request.url);
+    const isAnswered =
+      respond && server.listening && respond(request, response);
+    if (!isAnswered) routeRequest(request, response);
+  });
+  return server.setTimeout(IDLE_TIMEOUT_MS);
+}
+
 export function createHttpServer({
   datasets,
   topics,
@@ -23,17 +43,17 @@ export function createHttpServer({
   logger,
   metrics,
 }) {
+  const responders = new Map(
+    [...datasets.values()].map((dataset) => [
+      getDatasetPath(dataset),
+      createDatasetResponder(dataset),
+    ]),
+  );
   const app = Fastify({
     // Fastify's request log holds client addresses.
     logger: false,
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    connectionTimeout: IDLE_TIMEOUT_MS,
-    keepAliveTimeout: IDLE_TIMEOUT_MS,
-    http: {
-      headersTimeout: REQUEST_TIMEOUT_MS,
-      connectionsCheckingInterval: REQUEST_TIMEOUT_MS / 2,
-    },
+    serverFactory: (routeRequest) => createNodeServer(responders, routeRequest),
   });
 
   app.addHook("onSend", (request, reply, payload, done) => {
@@ -66,7 +86,7 @@ export function createHttpServer({
     return reply.code(500).send({ error: "Internal server error" });
   });
 
-  addDatasetRoutes(app, { datasets, httpClient, logger });
+  addDatasetRoutes(app, { datasets, responders, httpClient, logger });
   addTopicRoutes(app, { topics });
   addStatusRoutes(app, { datasets, metrics });
   return app;

@@ -1,79 +1,21 @@
-import { formatChangedAt, formatFetchedAt } from "../datasets/record.js";
-import { createEncodingSelector } from "./compression.js";
-import {
-  COMMON_HEADERS,
-  JSON_CONTENT_TYPE,
-  sendNotFound,
-  sendUnavailable,
-} from "./replies.js";
+import { sendNotFound, sendUnavailable } from "./replies.js";
 
-const selectEncoding = createEncodingSelector(["br", "gzip"]);
-
-function createHeaders(record) {
-  const fetchedAt = formatFetchedAt(record);
-  return {
-    ...COMMON_HEADERS,
-    // Weak, because every content encoding shares it.
-    etag: `W/"${record.payload.hash}"`,
-    vary: "accept-encoding",
-    ...(fetchedAt && { "x-fetched-at": fetchedAt }),
-    "x-changed-at": formatChangedAt(record),
-    "x-source-status": record.status,
-    "x-uncompressed-length": String(record.payload.byteLength),
-  };
+export function getDatasetPath(dataset) {
+  return `/v1/datasets/${dataset.name}`;
 }
 
-/** Prepares every reply for `record`. Those with a body are promises, because of the compression. */
-function prepareReplies(record) {
-  const headers = createHeaders(record);
-  const prepareReply = async (encoding) => {
-    const body = await record.payload.bodies[encoding];
-    return {
-      body,
-      headers: {
-        ...headers,
-        "content-type": JSON_CONTENT_TYPE,
-        "content-length": String(body.length),
-        ...(encoding !== "identity" && { "content-encoding": encoding }),
-      },
-    };
-  };
-  return {
-    hash: record.payload.hash,
-    notModifiedHeaders: headers,
-    br: prepareReply("br"),
-    gzip: prepareReply("gzip"),
-    identity: prepareReply("identity"),
-  };
-}
-
-function addDatasetRoute(app, dataset) {
-  let replies = null;
-  dataset.on("record", () => {
-    replies = dataset.record.payload && prepareReplies(dataset.record);
-  });
-
-  // Every phone requests this route, so it writes prepared headers straight to Node's response.
-  app.get(`/v1/datasets/${dataset.name}`, (request, reply) => {
-    if (replies === null) {
-      sendUnavailable(reply, dataset);
-      return;
-    }
-    const response = reply.hijack().raw;
-    if (request.headers["if-none-match"]?.includes(replies.hash)) {
-      response.writeHead(304, replies.notModifiedHeaders).end();
-    } else {
-      replies[selectEncoding(request)].then(({ headers, body }) =>
-        response.writeHead(200, headers).end(body),
-      );
-    }
+function addDatasetRoute(app, dataset, responders) {
+  const path = getDatasetPath(dataset);
+  app.get(path, (request, reply) => {
+    if (responders.get(path)(request.raw, reply.raw)) reply.hijack();
+    else sendUnavailable(reply, dataset);
   });
 }
 
 function addEntryRoute(app, dataset, { httpClient, logger }) {
   const { name, source } = dataset;
 
-  app.get(`/v1/datasets/${name}/:key`, async (request, reply) => {
+  app.get(`${getDatasetPath(dataset)}/:key`, async (request, reply) => {
     try {
       const entry = await source.getEntry({
         key: request.params.key,
@@ -96,9 +38,12 @@ function addEntryRoute(app, dataset, { httpClient, logger }) {
   });
 }
 
-export function addDatasetRoutes(app, { datasets, httpClient, logger }) {
+export function addDatasetRoutes(
+  app,
+  { datasets, responders, httpClient, logger },
+) {
   for (const dataset of datasets.values()) {
-    addDatasetRoute(app, dataset);
+    addDatasetRoute(app, dataset, responders);
     if (dataset.source.getEntry) {
       addEntryRoute(app, dataset, { httpClient, logger });
     }
