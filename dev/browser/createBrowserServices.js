@@ -19,6 +19,12 @@ const files = {
     ),
 };
 
+// Chromium follows a touch with a click, which would close the sheet that a touch on the map opened.
+document.addEventListener("touchend", (event) => {
+  if (event.cancelable && event.target.closest('[data-testid="map-svg"]'))
+    event.preventDefault();
+});
+
 function readLocationOptions({ location, position }) {
   const [lat, lon] = position?.split(",").map(Number) ?? [];
   return { condition: location, ...(position && { position: { lat, lon } }) };

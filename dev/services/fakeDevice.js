@@ -54,6 +54,11 @@ export function createFakeAppearance() {
     backgroundColors: [],
     setTheme() {},
     setBackgroundColor: (color) => appearance.backgroundColors.push(color),
+    // Android fades a screen in on the native driver, which Jest lacks, so it would stay transparent.
+    subscribeReducedMotion(handler) {
+      handler(true);
+      return () => {};
+    },
     hideSplashScreen() {},
   };
   return appearance;

@@ -3,6 +3,7 @@ import {
   fireEvent,
   render,
   screen,
+  within,
 } from "@testing-library/react-native";
 import createApp from "~/app/createApp";
 import { advanceTime, startRuntime } from "./startRuntime";
@@ -26,6 +27,13 @@ export async function pressControl(name, role = "button") {
   await advanceTime(TRANSITION_MS);
 }
 
-export function openTab(name) {
-  return pressControl(name, "tab");
+export function getTab(name) {
+  return within(screen.getByTestId("tab-bar")).getByRole(/^(tab|button)$/, {
+    name,
+  });
+}
+
+export async function openTab(name) {
+  fireEvent.press(getTab(name));
+  await advanceTime(TRANSITION_MS);
 }

@@ -1,4 +1,5 @@
 import { openApp } from "../support/browser.js";
+import { createControls } from "../support/controls.js";
 
 const SETTLE_MS = 600;
 
@@ -7,40 +8,6 @@ const NETWORK_CONDITIONS = {
   stalled: () => {},
   unreachable: (route) => route.abort(),
 };
-
-function createControls(page) {
-  const translate = (key, values) =>
-    page.evaluate(
-      (parameters) => window.vardkase.i18n.t(...parameters),
-      [key, values],
-    );
-  const press = async (key, role = "button") =>
-    page
-      .getByRole(role, { name: await translate(key) })
-      .last()
-      .click();
-
-  return {
-    page,
-    translate,
-    press,
-    openTab: (name) => press(`common.tab.${name}`, "tab"),
-    waitForDataset: (name) =>
-      page.waitForFunction(
-        (datasetName) =>
-          window.vardkase.stores.datasets.getState()[datasetName].isSettled,
-        name,
-      ),
-    goOffline: () => page.context().setOffline(true),
-    scrollToEnd: () =>
-      page.evaluate(() =>
-        document.querySelectorAll("div").forEach((element) => {
-          if (getComputedStyle(element).overflowY === "auto")
-            element.scrollTop = element.scrollHeight;
-        }),
-      ),
-  };
-}
 
 /**
  * Captures one shot: `{ name, scenario, settings, options, network, networkDatasets, show }`.

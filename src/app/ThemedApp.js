@@ -8,8 +8,8 @@ import { useAppStore } from "~/hooks/useAppStore";
 import { useRuntime } from "~/hooks/useRuntime";
 import RootNavigator from "~/navigation/RootNavigator";
 import { DARK_THEME, LIGHT_THEME } from "~/theme";
+import AppMessages from "./AppMessages";
 import CrashScreen from "./CrashScreen";
-import MessageSnackbar from "./MessageSnackbar";
 import VmaAnnouncer from "./VmaAnnouncer";
 
 const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
@@ -37,7 +37,7 @@ export default function ThemedApp() {
         <RootNavigator />
         <VmaAnnouncer />
       </ErrorBoundary>
-      <MessageSnackbar />
+      <AppMessages />
     </PaperProvider>
   );
 }

@@ -1,4 +1,4 @@
-/** Mirrors connectivity, foreground state and the phone's languages into the device store. */
+/** Mirrors connectivity, foreground state and the phone's languages and motion setting into the device store. */
 export function trackDevice({ services, stores }) {
   function setForeground(isForeground) {
     stores.device.setState({
@@ -12,8 +12,12 @@ export function trackDevice({ services, stores }) {
   const unsubscribeConnectivity = services.connectivity.subscribe((isOnline) =>
     stores.device.setState({ isOnline }),
   );
+  const unsubscribeMotion = services.appearance.subscribeReducedMotion(
+    (isMotionReduced) => stores.device.setState({ isMotionReduced }),
+  );
 
   return () => {
+    unsubscribeMotion();
     unsubscribeAppState();
     unsubscribeConnectivity();
   };

@@ -1,4 +1,9 @@
-import { Text as NativeText } from "react-native";
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+} from "react-native";
 import { FONT_FAMILIES, TEXT_VARIANTS, useTheme } from "~/theme";
 
 const MUTED_VARIANTS = ["note", "secondary"];
@@ -12,26 +17,36 @@ export default function Text({
   weight,
   color,
   isHeading,
+  maxFontSizeMultiplier = MAX_SCALE_BY_VARIANT[variant],
   style,
   ...props
 }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const defaultColor = MUTED_VARIANTS.includes(variant)
     ? "onSurfaceVariant"
     : "onSurface";
+  // Android caps the font size but not the line height, so there the font's own is used.
+  const isCappedOnAndroid =
+    Platform.OS === "android" && fontScale > maxFontSizeMultiplier;
 
   return (
     <NativeText
       accessibilityRole={isHeading ? "header" : undefined}
       android_hyphenationFrequency="normal"
-      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color ?? defaultColor] ?? color },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         style,
+        isCappedOnAndroid && styles.naturalLineHeight,
       ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  naturalLineHeight: { lineHeight: undefined },
+});

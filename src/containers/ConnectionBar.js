@@ -1,9 +1,11 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useDatasetState } from "~/hooks/useDatasetState";
+import { useLiveRegion } from "~/hooks/useLiveRegion";
 import { useNow } from "~/hooks/useNow";
 import { useUpdatedAt } from "~/hooks/useUpdatedAt";
 import { formatTime } from "~/i18n/format";
@@ -29,13 +31,16 @@ export default function ConnectionBar({ names }) {
       .map((name) => t(`common.source.${name}`))
       .join(", "),
   );
-  if (!ICON_BY_STATE[state]) return null;
-
-  const message = t(`common.connection.${state}`, {
-    context: updatedAt === null ? "noData" : undefined,
-    time: updatedAt && formatTime(updatedAt, now, t),
-    sources: failedSources,
-  });
+  const isFocused = useIsFocused();
+  const message =
+    ICON_BY_STATE[state] &&
+    t(`common.connection.${state}`, {
+      context: updatedAt === null ? "noData" : undefined,
+      time: updatedAt && formatTime(updatedAt, now, t),
+      sources: failedSources,
+    });
+  useLiveRegion(isFocused && message);
+  if (!message) return null;
 
   return (
     <View

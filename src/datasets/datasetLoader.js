@@ -1,10 +1,13 @@
 import { parseFeedItems } from "@vardkase/domain/feedItem.js";
+import { SECOND_MS } from "@vardkase/domain/time.js";
 import { fetchDataset, parseTimestamp } from "~/network/relayClient";
 import { createDatasetCache } from "~/storage/datasetCache";
 import { EMPTY_DATASET } from "~/stores/datasets";
 import { DATASETS } from "./definitions";
 import { isOlderThanDataset } from "./freshness";
 import { mergeSnapshotItems } from "./mergeSnapshotItems";
+
+const SUSPENSION_THRESHOLD_MS = 5 * SECOND_MS;
 
 /** Moves the dataset `name` between the relay, the cache and the store. */
 export function createDatasetLoader({ services, stores }, name) {
@@ -67,17 +70,22 @@ export function createDatasetLoader({ services, stores }, name) {
     if (progress !== getDataset().progress) update({ progress });
   }
 
+  async function requestDataset(etag) {
+    const { timeoutMs, isLarge } = definition;
+    const deadline = Date.now() + timeoutMs + SUSPENSION_THRESHOLD_MS;
+    const request = fetchDataset(services, name, {
+      etag,
+      timeoutMs,
+      onProgress: isLarge ? reportProgress : null,
+    });
+    await Promise.allSettled([request]);
+    // Only a suspension outlasts the timeout. A reply from before it would pass for a fresh one.
+    return Date.now() > deadline ? requestDataset(etag) : request;
+  }
+
   async function download() {
     const { etag } = getDataset();
-    const { metadata, text, unavailableStatus } = await fetchDataset(
-      services,
-      name,
-      {
-        etag,
-        timeoutMs: definition.timeoutMs,
-        onProgress: definition.isLarge ? reportProgress : null,
-      },
-    );
+    const { metadata, text, unavailableStatus } = await requestDataset(etag);
     if (unavailableStatus) {
       const isConfigured = unavailableStatus !== "notConfigured";
       update({ failure: isConfigured ? "source" : "notConfigured" });

@@ -93,6 +93,22 @@ describe("polling", () => {
     expect(getRequests("weather")).toHaveLength(2);
   });
 
+  test("a reply that waited out a suspension is requested again", async () => {
+    await start();
+
+    const refreshPromise = runtime.datasets.refresh(["vma"]);
+    services.fetch = async (...parameters) => {
+      services.fetch = services.relay.fetch;
+      const response = await services.fetch(...parameters);
+      jest.setSystemTime(Date.now() + 180 * MINUTE_MS);
+      services.relay.setItems("vma", [createVma()]);
+      return response;
+    };
+    await refreshPromise;
+
+    expect(getItemIds("vma")).toEqual(["vma:alert-1"]);
+  });
+
   test("retries at once when the network returns", async () => {
     services.connectivity.isOnline = false;
     await start();

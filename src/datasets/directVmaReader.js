@@ -3,6 +3,7 @@ import { parseVmaFeed } from "@vardkase/domain/vma.js";
 import { runInForeground } from "~/lib/runInForeground";
 import { fetchJson } from "~/network/fetchJson";
 import { getCorrectedNow } from "~/stores/datasets";
+import { getDatasetAgeMs } from "./freshness";
 import { getVmaItems } from "./vmaItems";
 
 const MAX_JITTER_MS = 5 * SECOND_MS;
@@ -15,9 +16,10 @@ export function createDirectVmaReader({ services, stores }) {
   async function readFeed() {
     const json = await fetchJson(services.fetch, services.config.srVmaUrl);
     const state = stores.datasets.getState();
-    const readAt = getCorrectedNow(state);
+    // The device's clock may be wrong, so readAt is compared only with other device times.
+    const readAt = Date.now();
     const knownItems = getVmaItems(state.vma, state.directVmaFeed);
-    const feed = parseVmaFeed(json, readAt);
+    const feed = parseVmaFeed(json, getCorrectedNow(state));
     const lastListedAt = {
       ...state.directVmaFeed?.lastListedAt,
       ...Object.fromEntries(
@@ -61,5 +63,24 @@ export function createDirectVmaReader({ services, stores }) {
     };
   }
 
-  return { start: () => runInForeground(stores, readWhileUnreachable) };
+  /** Discards the direct feed once the relay delivers a poll that is at least as recent. */
+  function discardSupersededFeed({ vma, directVmaFeed }, previous) {
+    if (directVmaFeed === null || vma.receivedAt === previous.vma.receivedAt)
+      return;
+    const now = Date.now();
+    if (getDatasetAgeMs(vma, now) <= Math.abs(now - directVmaFeed.readAt)) {
+      stores.datasets.setState({ directVmaFeed: null });
+    }
+  }
+
+  function start() {
+    const unsubscribe = stores.datasets.subscribe(discardSupersededFeed);
+    const stopReading = runInForeground(stores, readWhileUnreachable);
+    return () => {
+      unsubscribe();
+      stopReading();
+    };
+  }
+
+  return { start };
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from "@vardkase/domain/time.js";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@vardkase/domain/time.js";
 import { createFakeServices } from "../../dev/services/createFakeServices";
 import { SR_VMA_URL } from "../../dev/services/fixtureRelay";
 import { createVma, getIsoTime } from "../../dev/testing/fixtures";
@@ -118,6 +118,19 @@ test("a relay that returns with older data does not hide the VMA", async () => {
   services.relay.failSource("vma", lastRelayPollAt);
   services.relay.fault = null;
   await advanceTime(5 * MINUTE_MS);
+
+  expect(getLevels()).toEqual(["vma"]);
+});
+
+test("a read on a clock that is an hour fast does not hide a later VMA from the relay", async () => {
+  services.relay.clockOffsetMs = -HOUR_MS;
+  services.relay.fault = "unreachable";
+  setSrAlerts([]);
+  runtime = await startRuntime(services);
+  await advanceTime(10 * SECOND_MS);
+  services.relay.fault = null;
+  services.relay.setItems("vma", [createVma()]);
+  await advanceTime(MINUTE_MS);
 
   expect(getLevels()).toEqual(["vma"]);
 });

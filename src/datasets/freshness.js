@@ -37,6 +37,9 @@ export function isOlderThanDataset(metadata, dataset) {
   if (dataset.changedAt === null) return false;
   // A stored time far in the relay's future came from a wrong clock and must not block new data.
   if (dataset.changedAt > metadata.sentAt + 15 * MINUTE_MS) return false;
+  // A later poll of the authority is newer even if a restored database stepped changedAt back.
+  if (metadata.fetchedAt > Math.max(dataset.fetchedAt, dataset.changedAt))
+    return false;
   return metadata.changedAt === dataset.changedAt
     ? metadata.fetchedAt < dataset.fetchedAt
     : metadata.changedAt < dataset.changedAt;

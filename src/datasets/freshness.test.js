@@ -39,3 +39,14 @@ test("stored data from far in the relay's future does not block new data", () =>
     false,
   );
 });
+
+test("a later poll is not older, even if its changedAt stepped back", () => {
+  const dataset = { changedAt: NOW - MINUTE_MS, fetchedAt: NOW - MINUTE_MS };
+  const metadata = {
+    changedAt: NOW - 60 * MINUTE_MS,
+    fetchedAt: NOW,
+    sentAt: NOW,
+  };
+
+  expect(isOlderThanDataset(metadata, dataset)).toBe(false);
+});

@@ -9,9 +9,7 @@ const MISSING_GRACE_MS = 2 * MINUTE_MS;
 /** Returns the VMAs to show: the relay's, updated by a newer feed read from Sveriges Radio. */
 export function getVmaItems(dataset, directFeed) {
   const relayItems = dataset.payload?.items ?? NO_ITEMS;
-  if (directFeed === null || dataset.fetchedAt >= directFeed.readAt) {
-    return relayItems;
-  }
+  if (directFeed === null) return relayItems;
 
   // A later entry replaces an earlier one of the same incident, but nothing replaces an ended one.
   const itemByIncidentId = new Map();
@@ -37,8 +35,7 @@ export function getVmaItems(dataset, directFeed) {
   function hasLeftFeed(item) {
     const lastListedAt = Math.max(
       directFeed.lastListedAt[item.incidentId] ?? 0,
-      dataset.fetchedAt,
-      dataset.changedAt,
+      dataset.receivedAt,
     );
     return (
       !item.endedAt &&

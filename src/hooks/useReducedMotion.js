@@ -1,17 +1,5 @@
-import { useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useAppStore } from "./useAppStore";
 
 export function useReducedMotion() {
-  const [isReduced, setIsReduced] = useState(false);
-
-  useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
-    const subscription = AccessibilityInfo.addEventListener(
-      "reduceMotionChanged",
-      setIsReduced,
-    );
-    return () => subscription?.remove();
-  }, []);
-
-  return isReduced;
+  return useAppStore("device", (state) => state.isMotionReduced);
 }

@@ -46,6 +46,7 @@ export function getItemDatasetName(item) {
 
 /** Returns the name of the authority that published `item`. */
 export function getItemSourceName(item, t) {
-  const isFromPortal = item.publisher === "krisinformation";
-  return t(`common.source.${isFromPortal ? "news" : getItemDatasetName(item)}`);
+  if (item.kind === "burnBan") return t("common.source.burnBan");
+  if (item.publisher === "krisinformation") return t("common.source.news");
+  return t(`common.source.${getItemDatasetName(item)}`);
 }

@@ -16,8 +16,7 @@ export function createLocationTracker({ services, stores }) {
     const settings = stores.settings.getState();
     if (municipalityCode !== null && settings.municipalityMode === "location") {
       settings.update({
-        fixedMunicipalityCode:
-          settings.fixedMunicipalityCode ?? municipalityCode,
+        fixedMunicipalityCode: municipalityCode,
       });
     }
   }

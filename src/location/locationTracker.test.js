@@ -59,3 +59,11 @@ test("a revoked permission erases the stored position", async () => {
     JSON.parse(services.disk.values.get("location")).state.position,
   ).toBeNull();
 });
+
+test("a lost position falls back to the last municipality, not to an earlier one", async () => {
+  const services = createFakeServices();
+  await startRuntime(services, { fixedMunicipalityCode: "0180" });
+  services.location.condition = "denied";
+
+  expect(getActiveCode(await startRuntime(services))).toBe(SUNDSVALL);
+});

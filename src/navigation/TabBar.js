@@ -1,8 +1,14 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import { createThemedStyles, FONT_FAMILIES } from "~/theme";
+
+// iOS has no trait for the roles "tab" and "tablist".
+const ROLES = Platform.select({
+  ios: { bar: "tabbar", tab: "button" },
+  default: { bar: "tablist", tab: "tab" },
+});
 
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
@@ -20,7 +26,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
     return (
       <TouchableRipple
         key={route.key}
-        accessibilityRole="tab"
+        accessibilityRole={ROLES.tab}
         aria-selected={isSelected}
         // Five labels cannot grow much. iOS shows this enlarged on a long press instead.
         accessibilityShowsLargeContentViewer
@@ -48,7 +54,8 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View
-      accessibilityRole="tablist"
+      accessibilityRole={ROLES.bar}
+      testID="tab-bar"
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       {state.routes.map(renderTab)}

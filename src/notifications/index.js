@@ -13,7 +13,11 @@ import { watchStores } from "./watchStores";
 export function createNotificationRuntime(dependencies) {
   const { services, stores, i18n, datasets, ready } = dependencies;
   const permissions = createPermissions(dependencies);
-  const notifier = createNotifier({ ...dependencies, permissions });
+  const notifier = createNotifier({
+    ...dependencies,
+    permissions,
+    fetchTopics,
+  });
   const backgroundDelivery = createBackgroundDelivery(dependencies);
 
   async function refreshBatteryState() {
@@ -33,18 +37,22 @@ export function createNotificationRuntime(dependencies) {
     await datasets.applySnapshot(await fetchJson(services.fetch, url));
   }
 
+  /** Resolves to whether every subscribed topic was read. */
+  async function fetchTopics() {
+    const topics = getSubscribedTopics(stores.settings.getState());
+    const results = await Promise.allSettled(topics.map(fetchTopic));
+    return results.every(({ status }) => status === "fulfilled");
+  }
+
   /** Resolves to whether every subscribed topic was read, once its notifications are logged. */
   async function runBackgroundTask() {
     await ready;
     await refreshSystemState();
-    const settings = stores.settings.getState();
-    if (!settings.onboarded) return false;
-    const results = await Promise.allSettled(
-      getSubscribedTopics(settings).map(fetchTopic),
-    );
+    if (!stores.settings.getState().onboarded) return false;
+    const isComplete = await fetchTopics();
     await notifier.reconcile();
     await backgroundDelivery.remindIfServiceStopped();
-    return results.every(({ status }) => status === "fulfilled");
+    return isComplete;
   }
 
   /** Shows the system's prompt. If that fails the permission is still missing, which Home says. */

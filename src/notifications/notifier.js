@@ -33,7 +33,13 @@ function isCurrent(name, { isConfirmed, receivedAt }) {
  * Keeps the phone's notifications in line with the datasets store. Socket, poll and background
  * task all write to that store, and runs never overlap, so an item notifies once however it came.
  */
-export function createNotifier({ services, stores, i18n, permissions }) {
+export function createNotifier({
+  services,
+  stores,
+  i18n,
+  permissions,
+  fetchTopics,
+}) {
   const enqueue = pLimit(1);
   let failureCount = 0;
   let hasRunFailed = false;
@@ -115,13 +121,19 @@ export function createNotifier({ services, stores, i18n, permissions }) {
     clearTimeout(retryTimer);
     failureCount = hasRunFailed ? failureCount + 1 : 0;
     if (hasRunFailed) {
-      retryTimer = setTimeout(reconcile, getBackoffDelayMs(failureCount));
+      retryTimer = setTimeout(retry, getBackoffDelayMs(failureCount));
     }
   }
 
   /** Resolves when the notifications match the stores as they are now. Never rejects. */
   function reconcile() {
     return enqueue(reconcileAll);
+  }
+
+  // In the background nothing else refreshes the data, and old data does not notify.
+  async function retry() {
+    await fetchTopics();
+    await reconcile();
   }
 
   function selectInputs() {

@@ -259,6 +259,20 @@ describe("faults", () => {
     expect(services.notifications.history).toHaveLength(2);
   });
 
+  test("retries go on in the background after the pushed data has aged", async () => {
+    await setForeground(services, false);
+    const show = jest
+      .spyOn(services.notifications, "show")
+      .mockRejectedValue(new Error("Not presented"));
+    await pushVma();
+    await advanceTime(3 * MINUTE_MS);
+
+    show.mockRestore();
+    await advanceTime(5 * MINUTE_MS);
+
+    expect(getNotifiedTitles(services)).toEqual([VMA_TITLE]);
+  });
+
   test("a full disk neither prevents nor repeats a notification", async () => {
     services.disk.isFull = true;
 

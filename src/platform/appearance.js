@@ -1,6 +1,6 @@
 import * as SplashScreen from "expo-splash-screen";
 import * as SystemUI from "expo-system-ui";
-import { Appearance } from "react-native";
+import { AccessibilityInfo, Appearance } from "react-native";
 
 // The splash screen stays until the stored theme is known, so a dark start has no light frame.
 SplashScreen.preventAutoHideAsync();
@@ -10,5 +10,14 @@ export const appearance = {
   setTheme: (theme) =>
     Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
   setBackgroundColor: (color) => SystemUI.setBackgroundColorAsync(color),
+  /** Calls `handler(isMotionReduced)` with the current setting and on each change. */
+  subscribeReducedMotion(handler) {
+    AccessibilityInfo.isReduceMotionEnabled().then(handler);
+    const subscription = AccessibilityInfo.addEventListener(
+      "reduceMotionChanged",
+      handler,
+    );
+    return () => subscription.remove();
+  },
   hideSplashScreen: () => SplashScreen.hide(),
 };

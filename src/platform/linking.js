@@ -1,5 +1,5 @@
 import * as Linking from "expo-linking";
-import { Share } from "react-native";
+import { AppState, Share } from "react-native";
 
 export const linking = {
   openUrl: (url) => Linking.openURL(url),
@@ -7,11 +7,19 @@ export const linking = {
   share: (message) => Share.share({ message }),
   /** Calls `handler(url)` for the link that started the app and for each later one. */
   subscribe(handler) {
-    const initialUrl = Linking.getLinkingURL();
-    if (initialUrl) handler(initialUrl);
-    const subscription = Linking.addEventListener("url", ({ url }) =>
-      handler(url),
-    );
-    return () => subscription.remove();
+    function deliverUrl(url) {
+      if (!url) return;
+      Linking.clearInitialURL();
+      handler(url);
+    }
+    const deliverStoredUrl = () => deliverUrl(Linking.getLinkingURL());
+
+    deliverStoredUrl();
+    const subscriptions = [
+      Linking.addEventListener("url", ({ url }) => deliverUrl(url)),
+      // Android's service keeps JavaScript alive, and a new activity's link raises no "url" event.
+      AppState.addEventListener("change", deliverStoredUrl),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };

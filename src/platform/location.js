@@ -9,7 +9,9 @@ const COARSE_OPTIONS = {
 const PRECISE_OPTIONS = {
   ...COARSE_OPTIONS,
   accuracy: Location.Accuracy.High,
-  distanceInterval: 10,
+  // With a distance filter, the position of someone who stands still would look old.
+  distanceInterval: 0,
+  timeInterval: 5000,
 };
 
 function toPosition({ coords, timestamp }) {

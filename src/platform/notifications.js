@@ -97,8 +97,11 @@ export function createNotificationService() {
   });
 
   return {
-    getPermissionState: async () =>
-      (await Notifications.getPermissionsAsync()).status,
+    async getPermissionState() {
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      // Android 13 reports "denied" before it has ever asked.
+      return status === "denied" && canAskAgain ? "undetermined" : status;
+    },
     requestPermission: () =>
       Notifications.requestPermissionsAsync({
         ios: { allowAlert: true, allowSound: true },

@@ -11,6 +11,7 @@ jest.mock("expo-notifications", () => ({
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getNotificationChannelsAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -38,6 +39,21 @@ afterEach(() => {
   jest.resetAllMocks();
   jest.restoreAllMocks();
 });
+
+test.each([
+  [true, "undetermined"],
+  [false, "denied"],
+])(
+  "a denied permission with canAskAgain %s is %s",
+  async (canAskAgain, expected) => {
+    Notifications.getPermissionsAsync.mockResolvedValue({
+      status: "denied",
+      canAskAgain,
+    });
+
+    expect(await createService("android").getPermissionState()).toBe(expected);
+  },
+);
 
 test("the open app shows a notification with sound", async () => {
   createService("android");

@@ -5,6 +5,7 @@ export function createDeviceStore(services) {
     isOnline: true,
     isForeground: false,
     languageCodes: services.locale.getLanguageCodes(),
+    isMotionReduced: false,
     hasSaveError: false,
   }));
 }

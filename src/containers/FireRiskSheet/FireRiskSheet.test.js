@@ -1,3 +1,4 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { DAY_MS, HOUR_MS } from "@vardkase/domain/time.js";
 import { I18nextProvider } from "react-i18next";
@@ -36,7 +37,9 @@ async function openSheet({ municipalityCode = SUNDSVALL, settings } = {}) {
   render(
     <RuntimeContext.Provider value={runtime}>
       <I18nextProvider i18n={runtime.i18n}>
-        <FireRiskSheet municipalityCode={municipalityCode} />
+        <NavigationContainer>
+          <FireRiskSheet municipalityCode={municipalityCode} />
+        </NavigationContainer>
       </I18nextProvider>
     </RuntimeContext.Provider>,
   );

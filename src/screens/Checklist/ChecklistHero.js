@@ -21,8 +21,11 @@ export default function ChecklistHero({ intro, summary, dependsOnHousehold }) {
         {intro}
       </Text>
       {dependsOnHousehold && <HouseholdButton />}
-      <View style={[styles.fraction, !dependsOnHousehold && styles.spaced]}>
-        <Text aria-live="polite" variant="title" color="onHeader">
+      <View
+        aria-live="polite"
+        style={[styles.fraction, !dependsOnHousehold && styles.spaced]}
+      >
+        <Text variant="title" color="onHeader">
           {t("prepare.fractionDone", summary)}
         </Text>
         {summary.isComplete && (

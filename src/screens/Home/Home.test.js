@@ -226,3 +226,26 @@ test("the weather tile opens the list, which has its empty state", async () => {
     screen.getByText("Inga aktiva vädervarningar i ditt område"),
   ).toBeVisible();
 });
+
+test("a location that is switched off later is named and leads to the picker", async () => {
+  await renderApp(services);
+  services.location.condition = "off";
+  await renderApp(services);
+
+  await pressControl(/Varningarna gäller Sundsvall/);
+
+  expect(screen.getByTestId("municipality-picker")).toBeOnTheScreen();
+});
+
+test("a link to an item closes the open picker", async () => {
+  await renderApp(services);
+  await pressControl("Sundsvall");
+
+  await runAction(() => services.linking.receiveUrl("vardkase://item/vma:1"));
+
+  expect(
+    screen.queryByTestId("municipality-picker", {
+      includeHiddenElements: true,
+    }),
+  ).toBeNull();
+});

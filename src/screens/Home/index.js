@@ -14,6 +14,7 @@ import {
 import { useActiveMunicipality } from "~/hooks/useActiveMunicipality";
 import { useWarningStatus } from "~/hooks/useWarningStatus";
 import AdditionalMunicipalitiesCard from "./AdditionalMunicipalitiesCard";
+import LocationLostCard from "./LocationLostCard";
 import MunicipalityButton from "./MunicipalityButton";
 import NotificationsOffCard from "./NotificationsOffCard";
 import NumbersCard from "./NumbersCard";
@@ -26,6 +27,7 @@ import VmaBanner from "./VmaBanner";
 
 const CARDS = {
   AdditionalMunicipalitiesCard,
+  LocationLostCard,
   NotificationsOffCard,
   SirenTestCard,
   OfflineLinksCard,

@@ -64,7 +64,7 @@ export default function ItemDetail({ route, navigation }) {
         <ConnectionBar names={[datasetName]} />
         {item.kind === "vma" && item.endedAt !== null && (
           <Notice
-            aria-live="polite"
+            isLive
             icon="check-circle-outline"
             title={t("item.ended.title")}
             text={t("item.ended.text", {
@@ -74,7 +74,7 @@ export default function ItemDetail({ route, navigation }) {
         )}
         {isRemoved && (
           <Notice
-            aria-live="polite"
+            isLive
             title={t("item.removed.title")}
             text={t("item.removed.text")}
           />

@@ -2,6 +2,7 @@ import { act, screen, within } from "@testing-library/react-native";
 import { getChecklist } from "~/preparedness/checklists";
 import { createFakeServices } from "../../../dev/services/createFakeServices";
 import {
+  getTab,
   openTab,
   pressControl,
   renderApp,
@@ -196,7 +197,7 @@ test("a signal leads to its guide, and the guide to the Shelters tab", async () 
   expect(screen.getByText("Gå till närmaste skyddsrum")).toBeVisible();
   await pressControl("Hitta skyddsrum");
 
-  expect(screen.getByRole("tab", { name: "Skyddsrum" })).toBeSelected();
+  expect(getTab("Skyddsrum")).toBeSelected();
 });
 
 test("a guide says that it is the app's own summary and links to the authority", async () => {

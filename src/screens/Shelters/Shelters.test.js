@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { createFakeServices } from "../../../dev/services/createFakeServices";
 import { getAllInListOrder } from "../../../dev/testing/getAllInListOrder";
 import {
+  getTab,
   openTab,
   pressControl,
   renderApp,
@@ -161,13 +162,7 @@ describe("with a position", () => {
     );
     await advanceTime(1000);
 
-    expect(
-      screen.getByRole("tab", {
-        name: "Karta",
-        selected: true,
-        includeHiddenElements: true,
-      }),
-    ).toBeTruthy();
+    expect(getTab("Karta")).toBeSelected();
   });
 
   test("the search gives distances", async () => {
