@@ -1,7 +1,7 @@
 import { openApp } from "../support/browser.js";
 import { createControls } from "../support/controls.js";
 
-const SETTLE_MS = 600;
+const SETTLE_MS = 500;
 
 /** What a request to the relay meets under each value of a shot's `network`. */
 const NETWORK_CONDITIONS = {
@@ -17,10 +17,10 @@ const NETWORK_CONDITIONS = {
 export async function captureShot(
   browser,
   stack,
-  { shot, variant },
-  outputPath,
+  { shot, size, images },
+  outputDirectory,
 ) {
-  const { language, fontScale, colorScheme, viewport } = variant;
+  const { viewport, fontScale } = size;
 
   async function preparePage(page) {
     if (!shot.network) return;
@@ -34,11 +34,9 @@ export async function captureShot(
   const page = await openApp(browser, {
     ...stack,
     viewport,
-    colorScheme,
     preparePage,
     settings: shot.settings,
     options: {
-      language,
       marker: "hidden",
       ...(fontScale && { fontScale }),
       ...shot.options,
@@ -50,8 +48,16 @@ export async function captureShot(
     await shot.show?.(controls);
     // The pointer would otherwise leave a hover effect that a phone does not have.
     await page.mouse.move(-1, -1);
-    await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({ path: outputPath });
+    for (const { language, colorScheme, fileName } of images) {
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(
+        (code) =>
+          window.vardkase.stores.device.setState({ languageCodes: [code] }),
+        language,
+      );
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({ path: `${outputDirectory}/${fileName}` });
+    }
   } finally {
     await page.context().close();
   }

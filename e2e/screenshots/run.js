@@ -1,7 +1,9 @@
 // Renders every shot in shots/ in every variant into build/screenshots/.
 // Arguments are filters: `npm run screenshots -- home dark` takes the files whose names match both.
 import { mkdir } from "node:fs/promises";
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
+import pLimit from "p-limit";
 import { importDirectory } from "../../dev/stub/importDirectory.js";
 import { launchBrowser } from "../support/browser.js";
 import { serveApp } from "../support/serveApp.js";
@@ -11,29 +13,34 @@ import { startShotStack } from "./startShotStack.js";
 const OUTPUT_DIRECTORY = fileURLToPath(
   new URL("../../build/screenshots", import.meta.url),
 );
-const LARGE = { width: 390, height: 844 };
-const SMALL = { width: 320, height: 568 };
+const CONCURRENCY = Math.min(availableParallelism(), 4);
 
-const VARIANTS = {
-  "sv-light-390": { language: "sv", colorScheme: "light", viewport: LARGE },
-  "en-dark-390": { language: "en", colorScheme: "dark", viewport: LARGE },
-  "sv-dark-320": { language: "sv", colorScheme: "dark", viewport: SMALL },
-  "en-light-320": { language: "en", colorScheme: "light", viewport: SMALL },
-  "sv-light-text200": {
-    language: "sv",
-    colorScheme: "light",
-    viewport: LARGE,
-    fontScale: 2,
-  },
-  "en-dark-text200": {
-    language: "en",
-    colorScheme: "dark",
-    viewport: LARGE,
-    fontScale: 2,
-  },
+const SIZES = {
+  390: { viewport: { width: 390, height: 844 } },
+  320: { viewport: { width: 320, height: 568 } },
+  text200: { viewport: { width: 390, height: 844 }, fontScale: 2 },
 };
+const APPEARANCES = ["sv", "en"].flatMap((language) =>
+  ["light", "dark"].map((colorScheme) => ({ language, colorScheme })),
+);
+const filters = process.argv.slice(2).map((filter) => new RegExp(filter));
 
-const filters = process.argv.slice(2);
+/** A capture is one page load: a shot at one size, in each appearance that the filters admit. */
+function createCapture(shot, sizeName) {
+  const images = APPEARANCES.map((appearance) => ({
+    ...appearance,
+    fileName: `${shot.name}.${appearance.language}-${appearance.colorScheme}-${sizeName}.png`,
+  })).filter(({ fileName }) =>
+    filters.every((filter) => filter.test(fileName)),
+  );
+  return {
+    shot,
+    size: SIZES[sizeName],
+    images,
+    scenario: shot.scenario ?? "default",
+  };
+}
+
 const shotLists = await importDirectory(
   new URL("./shots/", import.meta.url),
   "shots",
@@ -41,39 +48,33 @@ const shotLists = await importDirectory(
 const captures = shotLists
   .flat()
   .flatMap((shot) =>
-    Object.entries(VARIANTS).map(([variantName, variant]) => ({
-      shot,
-      variant,
-      scenario: shot.scenario ?? "default",
-      fileName: `${shot.name}.${variantName}.png`,
-    })),
+    Object.keys(SIZES).map((sizeName) => createCapture(shot, sizeName)),
   )
-  .filter(({ fileName }) =>
-    filters.every((filter) => new RegExp(filter).test(fileName)),
-  );
+  .filter(({ images }) => images.length > 0);
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 const stopServer = await serveApp();
 const browser = await launchBrowser();
 
+async function runCapture(stack, capture) {
+  const [{ fileName }] = capture.images;
+  try {
+    await captureShot(browser, stack, capture, OUTPUT_DIRECTORY);
+    console.log(fileName);
+  } catch (error) {
+    console.error(`${fileName} failed: ${error.message}`);
+    process.exitCode = 1;
+  }
+}
+
 for (const scenario of new Set(captures.map((capture) => capture.scenario))) {
   const stack = await startShotStack(scenario);
-  for (const capture of captures.filter(
-    (candidate) => candidate.scenario === scenario,
-  )) {
-    try {
-      await captureShot(
-        browser,
-        stack,
-        capture,
-        `${OUTPUT_DIRECTORY}/${capture.fileName}`,
-      );
-      console.log(capture.fileName);
-    } catch (error) {
-      console.error(`${capture.fileName} failed: ${error.message}`);
-      process.exitCode = 1;
-    }
-  }
+  const limit = pLimit(CONCURRENCY);
+  await Promise.all(
+    captures
+      .filter((capture) => capture.scenario === scenario)
+      .map((capture) => limit(runCapture, stack, capture)),
+  );
   await stack.stop();
 }
 

@@ -42,6 +42,11 @@ export const shots = [
   { name: "home-source-error", scenario: "outage" },
   { name: "home-offline", show: ({ goOffline }) => goOffline() },
   { name: "home-no-municipality", options: { location: "denied" } },
+  {
+    name: "home-location-off",
+    settings: { fixedMunicipalityCode: "2281" },
+    options: { location: "off" },
+  },
   { name: "picker", show: openPicker },
   {
     name: "picker-no-match",
