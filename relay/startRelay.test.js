@@ -4,7 +4,7 @@ import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { after, before, mock, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
-import { HOUR_MS } from "@vardkase/domain/time.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@vardkase/domain/time.js";
 import { pino } from "pino";
 import { startTcpProxy } from "../dev/testing/tcpProxy.js";
 import { createTestDatabase } from "../dev/testing/testDatabase.js";
@@ -123,6 +123,39 @@ test("an unchanged payload and state are neither written nor read again", async 
   await waitForPolls(source, source.poll.mock.callCount() + 5);
 
   assert.ok(getByteCount() - initialByteCount < text.length);
+});
+
+function hasCurrentTimes({ headers }, now) {
+  return ["x-fetched-at", "x-changed-at"].every(
+    (name) => Math.abs(Date.parse(headers.get(name)) - now) < MINUTE_MS,
+  );
+}
+
+test("an instance whose clock is a day ahead stores no future time", async (t) => {
+  const now = Date.now();
+  t.mock.method(Date, "now", () => now + DAY_MS);
+  const source = createSource();
+  const instance = await startInstance(t, [source]);
+
+  assert.ok(hasCurrentTimes(await instance.waitForData(source), now));
+});
+
+test("a record and a schedule that are a day in the future give way to the next poll", async (t) => {
+  const source = createSource();
+  const firstInstance = await startInstance(t, [source]);
+  await firstInstance.waitForData(source);
+  await firstInstance.stop();
+  await database.query(
+    "UPDATE datasets SET polled_at = $2, fetched_at = $2, changed_at = $2, claimed_at = $2, next_poll_at = $2 WHERE name = $1",
+    [source.name, new Date(Date.now() + DAY_MS)],
+  );
+
+  const instance = await startInstance(t, [source]);
+
+  await waitUntil(async () =>
+    hasCurrentTimes(await instance.waitForData(source), Date.now()),
+  );
+  assert.equal(source.poll.mock.callCount(), 2);
 });
 
 for (const [status, fields] of [

@@ -3,13 +3,16 @@ import pg from "pg";
 /** The NOTIFY channel. Its payload is a dataset name and means only "read again". */
 export const CHANGE_CHANNEL = "dataset_changed";
 
+// A schedule from before the clock was set back no longer counts.
+const DUE_AT = `CASE WHEN claimed_at > now() + interval '5 min' THEN now() ELSE next_poll_at END`;
+
 const INSERT_ROW = `INSERT INTO datasets (name) VALUES ($1) ON CONFLICT DO NOTHING`;
 
 const SELECT_ROW = `
   SELECT revision, status, failure_count, polled_at, fetched_at, changed_at,
     payload_hash, CASE WHEN payload_hash IS DISTINCT FROM $2 THEN payload END AS payload,
     state_hash, CASE WHEN state_hash IS DISTINCT FROM $3 THEN state END AS state,
-    extract(epoch FROM next_poll_at - now())::float8 * 1000 AS due_in_ms
+    now() AS database_time, extract(epoch FROM ${DUE_AT} - now())::float8 * 1000 AS due_in_ms
   FROM datasets WHERE name = $1`;
 
 const UPDATE_RECORD = `
@@ -24,8 +27,8 @@ const UPDATE_RECORD = `
   SELECT pg_notify('${CHANGE_CHANNEL}', name) FROM updated`;
 
 const CLAIM_POLL = `
-  UPDATE datasets SET claim_id = $2, next_poll_at = now() + $3 * interval '1 ms'
-  WHERE name = $1 AND next_poll_at <= now()`;
+  UPDATE datasets SET claim_id = $2, claimed_at = now(), next_poll_at = now() + $3 * interval '1 ms'
+  WHERE name = $1 AND ${DUE_AT} <= now()`;
 
 const EXTEND_CLAIM = `
   UPDATE datasets SET next_poll_at = greatest(next_poll_at, now() + $3 * interval '1 ms')
@@ -86,6 +89,7 @@ export function createStore({
     }
     return {
       revision: row.revision,
+      databaseTime: toTimestamp(row.database_time),
       dueInMs: row.due_in_ms,
       status: row.status,
       failureCount: row.failure_count,

@@ -1,10 +1,16 @@
 import { EventEmitter } from "node:events";
-import { SECOND_MS } from "@vardkase/domain/time.js";
+import { MINUTE_MS, SECOND_MS } from "@vardkase/domain/time.js";
 import { createWakeableTimer } from "../wakeableTimer.js";
 import { createPayloadDocument, createStateDocument } from "./documents.js";
-import { compareRecords, EMPTY_RECORD, mergeRecords } from "./record.js";
+import {
+  clearFutureTimes,
+  compareRecords,
+  EMPTY_RECORD,
+  mergeRecords,
+} from "./record.js";
 
 const REREAD_INTERVAL_MS = SECOND_MS;
+const MAX_CLOCK_SKEW_MS = MINUTE_MS;
 
 function readDocument(hash, json, knownDocument, createDocument) {
   if (hash === null) return null;
@@ -47,6 +53,7 @@ export class Dataset extends EventEmitter {
   #logger;
   #signal;
   #timer;
+  #databaseClockOffsetMs = null;
   #storedRecord = EMPTY_RECORD;
   #lastSynchronization = Promise.resolve();
 
@@ -73,10 +80,28 @@ export class Dataset extends EventEmitter {
     );
   }
 
+  /** Returns the time. Where the clocks disagree, all instances follow the database's. */
+  getNow() {
+    const now = Date.now();
+    if (this.#databaseClockOffsetMs === null) return now;
+    const databaseNow = Math.floor(
+      performance.now() + this.#databaseClockOffsetMs,
+    );
+    return Math.abs(databaseNow - now) > MAX_CLOCK_SKEW_MS ? databaseNow : now;
+  }
+
   /** Serves `record` from now on, unless the current record is newer. */
   publishRecord(record) {
-    const mergedRecord = mergeRecords(this.source, this.record, record);
-    if (compareRecords(mergedRecord, this.record) === 0) return;
+    const now = this.getNow();
+    const mergedRecord = mergeRecords(
+      this.source,
+      clearFutureTimes(this.record, now),
+      clearFutureTimes(record, now),
+    );
+    const isUnchanged =
+      compareRecords(mergedRecord, this.record) === 0 &&
+      mergedRecord.payload?.hash === this.record.payload?.hash;
+    if (isUnchanged) return;
     this.record = mergedRecord;
     this.emit("record");
   }
@@ -106,8 +131,12 @@ export class Dataset extends EventEmitter {
 
   async #exchangeRecords() {
     const row = await this.#store.readRow(this.name, this.#storedRecord);
+    this.#databaseClockOffsetMs = row.databaseTime - performance.now();
     this.emit("schedule", row.dueInMs);
-    const storedRecord = toRecord(row, this.#storedRecord);
+    const storedRecord = clearFutureTimes(
+      toRecord(row, this.#storedRecord),
+      this.getNow(),
+    );
     this.#storedRecord = storedRecord;
     this.publishRecord(storedRecord);
 

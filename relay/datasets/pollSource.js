@@ -47,12 +47,15 @@ export async function pollSource(source, previous, context) {
     previous.polledAt + 1,
     previous.changedAt + 1,
   );
+  const isChanged =
+    payload !== null &&
+    (payload !== previous.payload || previous.polledAt === 0);
   const record = {
     status: error ? "error" : "ok",
     failureCount: error ? previous.failureCount + 1 : 0,
     polledAt,
     fetchedAt: error ? previous.fetchedAt : polledAt,
-    changedAt: payload === previous.payload ? previous.changedAt : polledAt,
+    changedAt: isChanged ? polledAt : previous.changedAt,
     payload,
     state,
   };

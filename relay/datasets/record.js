@@ -1,5 +1,7 @@
-import { SECOND_MS } from "@vardkase/domain/time.js";
+import { MINUTE_MS, SECOND_MS } from "@vardkase/domain/time.js";
 import { createStateDocument, updatePayloadDocument } from "./documents.js";
+
+const MAX_FUTURE_MS = 5 * MINUTE_MS;
 
 /**
  * A record is everything known about a dataset after one poll. It is never modified.
@@ -28,6 +30,14 @@ export function compareRecords(first, second) {
     first.changedAt - second.changedAt ||
     first.polledAt - second.polledAt
   );
+}
+
+/** Times from a clock that was ahead would outrank every later poll, so they become "never". */
+export function clearFutureTimes(record, now) {
+  const { polledAt, changedAt } = record;
+  return Math.max(polledAt, changedAt) > now + MAX_FUTURE_MS
+    ? { ...record, polledAt: 0, fetchedAt: 0, changedAt: 0 }
+    : record;
 }
 
 /** Lets the source add to `newer` what only `older` knows, such as a VMA's Cancel. */

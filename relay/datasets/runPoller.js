@@ -37,7 +37,7 @@ export async function runPoller({
     const startedAt = performance.now();
     metrics.activePolls.inc({ dataset: name });
     const result = await pollSource(source, dataset.record, {
-      now: Date.now(),
+      now: dataset.getNow(),
       httpClient,
       logger,
       signal,

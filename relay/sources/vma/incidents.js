@@ -100,9 +100,14 @@ export function applySrFeed(incidents, feed, { now, elapsedMs }) {
   };
 }
 
-function isRepeatedBy(record, portalItem) {
+function isRepeatedBy(record, portalItem, cancellations) {
   if (isFromPortal(record.item)) return false;
   if (record.alias?.portalId === portalItem.id) return true;
+  // The same text after a Cancel is a new warning, unless it has the ended one's identifier.
+  const endedAt = findCancellation(record, cancellations)?.sentAt;
+  if (Date.parse(portalItem.publishedAt) > Date.parse(endedAt)) {
+    return [record.item.id, record.item.incidentId].includes(portalItem.id);
+  }
   const delayMs = Date.parse(portalItem.publishedAt) - record.lastListedAt;
   return (
     delayMs < MAX_PORTAL_DELAY_MS && isSameIncident(portalItem, record.item)
@@ -118,7 +123,9 @@ export function applyPortalFeed(incidents, feed, { now, elapsedMs }) {
     const ownIndex = records.findIndex(
       (record) => isFromPortal(record.item) && record.item.id === item.id,
     );
-    const srIndex = records.findIndex((record) => isRepeatedBy(record, item));
+    const srIndex = records.findIndex((record) =>
+      isRepeatedBy(record, item, incidents.cancellations),
+    );
     if (ownIndex !== -1) records[ownIndex] = createRecord(item, now);
     else if (srIndex === -1) records.push(createRecord(item, now));
     else records[srIndex] = { ...records[srIndex], missingMs: null };

@@ -46,6 +46,21 @@ describe("the VMA fallback to Krisinformation.se", () => {
     assert.ok(getPortalRequestCount() > requestCount);
   });
 
+  it("publishes the text of a cancelled VMA that the portal issues again later", async () => {
+    stub.issueVma({ description: TEXT });
+    await pollAfter();
+    stub.endVma();
+    await startSrOutage();
+    setPortalVma();
+
+    const items = await pollItemsAfter();
+
+    assert.deepEqual(
+      items.map(({ level }) => level),
+      ["vma", "none"],
+    );
+  });
+
   it("stops at SR's next success", async () => {
     await startSrOutage();
     await pollAfter();
