@@ -1,5 +1,5 @@
 import { getTowns } from "./land";
-import { CLUSTER_SIZE, HALO_SIZE } from "./pins";
+import { CLUSTER_SIZE, HALO_SIZE, PIN_SIZE } from "./pins";
 import { createProjection, getViewportBbox, isInBbox } from "./viewport";
 
 export const LABEL_FONT_SIZE = 12;
@@ -9,7 +9,6 @@ const LABEL_HEIGHT = 16;
 // One town is considered for each square of this side, which keeps the density even at every zoom.
 const TOWN_SPACING_DP = 64;
 const MIN_ADDRESS_ZOOM = 15.5;
-const PIN_CLEARANCE = HALO_SIZE / 2;
 
 function doBoxesOverlap(first, second) {
   return (
@@ -18,11 +17,18 @@ function doBoxesOverlap(first, second) {
   );
 }
 
+function isInside({ x, y, width, height }, viewport) {
+  return (
+    Math.abs(2 * x - viewport.width) + width <= viewport.width &&
+    Math.abs(2 * y - viewport.height) + height <= viewport.height
+  );
+}
+
 /** Returns the boxes that a label tries: on its point, then below, above and beside a pin there. */
-function getCandidateBoxes({ text, x, y }) {
+function getCandidateBoxes({ text, x, y, width: pinSize = HALO_SIZE }) {
   const size = { width: text.length * CHARACTER_WIDTH, height: LABEL_HEIGHT };
-  const shiftX = PIN_CLEARANCE + size.width / 2;
-  const shiftY = PIN_CLEARANCE + size.height / 2;
+  const shiftX = (pinSize + size.width) / 2 + 1;
+  const shiftY = (pinSize + size.height) / 2 + 1;
   return [
     [0, 0],
     [0, shiftY],
@@ -56,17 +62,23 @@ function selectTowns(viewport, project) {
 }
 
 /**
- * Returns `{ text, x, y }` for the names that fit in `viewport` clear of `markers` and each other:
+ * Returns `{ text, x, y }` for the names that fit in `viewport` clear of the pins and each other:
  * towns and, in place of street names, the addresses of shelters.
  */
-export function createLabels(viewport, markers) {
+export function createLabels(viewport, { selectedMarker, position, markers }) {
   const project = createProjection(viewport);
-  const pins = markers.map(({ lon, lat, member }) => ({
-    ...project(lon, lat),
-    width: CLUSTER_SIZE,
-    height: CLUSTER_SIZE,
-    text: member?.address,
-  }));
+  const pins = [selectedMarker, position, ...markers]
+    .filter(Boolean)
+    .map((pin) => {
+      const unselectedSize = pin.cluster ? CLUSTER_SIZE : PIN_SIZE;
+      const size = pin === selectedMarker ? HALO_SIZE : unselectedSize;
+      return {
+        ...project(pin.lon, pin.lat),
+        width: size,
+        height: size,
+        text: pin.member?.address,
+      };
+    });
   const addresses =
     viewport.zoom >= MIN_ADDRESS_ZOOM ? pins.filter(({ text }) => text) : [];
   const occupiedBoxes = [...pins];
@@ -74,6 +86,7 @@ export function createLabels(viewport, markers) {
   return [...addresses, ...selectTowns(viewport, project)].flatMap((label) => {
     const box = getCandidateBoxes(label).find(
       (candidate) =>
+        isInside(candidate, viewport) &&
         !occupiedBoxes.some((other) => doBoxesOverlap(candidate, other)),
     );
     if (!box) return [];

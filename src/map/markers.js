@@ -1,7 +1,7 @@
 import { boundaries } from "~/location/boundaries";
 import { clusterPoints } from "./clusters";
 import { getItemPosition } from "./itemGeometry";
-import { CLUSTER_SIZE, PIN_TYPES } from "./pins";
+import { CLUSTER_SIZE, PIN_TYPE_BY_LAYER, PIN_TYPES } from "./pins";
 import {
   addOverscan,
   createProjection,
@@ -37,9 +37,14 @@ function getClusterRadius(zoom) {
   return zoom >= 8 ? 60 : 96;
 }
 
+function getPinType({ kind = "shelter", source }) {
+  // A newer relay can send a kind that this version has no icon for.
+  return kind in PIN_TYPES ? kind : PIN_TYPE_BY_LAYER[source];
+}
+
 /** Returns the marker of one FeedItem or Shelter, at its own position. */
 export function createMemberMarker(member) {
-  const type = member.kind ?? "shelter";
+  const type = getPinType(member);
   const [lon, lat] = member.kind
     ? getItemPosition(member)
     : [member.lon, member.lat];

@@ -3,6 +3,7 @@ import { generateShelters } from "../../dev/stub/data/generateShelters";
 import { createVma } from "../../dev/testing/fixtures";
 import { createPolicePin, createViewport } from "../../dev/testing/mapFixtures";
 import { createShelterRegister } from "../../dev/testing/shelterFixtures";
+import { createTrafficItem } from "../../dev/testing/trafficFixtures";
 import { PIN_BITMAPS } from "../assets/pins";
 import { findClusterMembers } from "./clusters";
 import { expandCluster } from "./hitTest";
@@ -141,6 +142,12 @@ test.each([
   expect(markers.map(({ type }) => type)).toEqual(expectedTypes);
 });
 
+test("a traffic item of an unknown kind gets the general traffic pin", () => {
+  const marker = createMemberMarker(createTrafficItem({ kind: "ferry" }));
+
+  expect(marker).toMatchObject({ layer: "traffic", type: "disruption" });
+});
+
 test("every pin type and cluster size has a bitmap", () => {
   const markers = [
     ...Object.keys(PIN_TYPES).map((type) => ({ type, count: 1 })),
@@ -157,7 +164,9 @@ test("every pin type and cluster size has a bitmap", () => {
 test("a town's name moves out from under a pin", () => {
   const viewport = createViewport();
   const findLabel = (markers) =>
-    createLabels(viewport, markers).find(({ text }) => text === "Sundsvall");
+    createLabels(viewport, { markers }).find(
+      ({ text }) => text === "Sundsvall",
+    );
 
   expect(findLabel([SUNDSVALL_POSITION]).y - findLabel([]).y).toBeGreaterThan(
     PIN_SIZE / 2,

@@ -34,14 +34,17 @@ function openListedItem(sourceName) {
 
 const TO_COUNTRY = Array(4).fill("map.zoomOut");
 const TO_STREET = ["map.locate.label", "map.zoomIn", "map.zoomIn"];
-const PINS_OFF = ["traffic", "police", "shelters"].map(
-  (name) => `map.layer.${name}`,
-);
-const FIRE_RISK_ONLY = [
-  ...PINS_OFF,
-  "map.layer.warnings",
-  "map.layer.fireRisk",
-];
+
+/** As pressInTurn, with every layer off except those in `mapLayers`. */
+function pressWithLayers(mapLayers, ...keys) {
+  return async (controls) => {
+    await controls.page.evaluate(
+      (state) => window.vardkase.stores.preferences.setState(state),
+      { mapLayers },
+    );
+    await pressInTurn(...keys)(controls);
+  };
+}
 
 export const shots = [
   { name: "map-municipality", show: openMap },
@@ -56,17 +59,17 @@ export const shots = [
   { name: "map-vma", scenario: "vma", show: pressInTurn("map.zoomOut") },
   {
     name: "map-fire-risk",
-    show: pressInTurn(...FIRE_RISK_ONLY, ...TO_COUNTRY),
+    show: pressWithLayers({ fireRisk: true }, ...TO_COUNTRY),
   },
   {
     name: "map-fire-risk-out-of-season",
     scenario: "no-warnings",
-    show: pressInTurn(...FIRE_RISK_ONLY, "map.zoomOut"),
+    show: pressWithLayers({ fireRisk: true }, "map.zoomOut"),
   },
   { name: "map-list", show: pressInTurn("map.list.open") },
   {
     name: "map-list-no-layers",
-    show: pressInTurn(...PINS_OFF, "map.layer.warnings", "map.list.open"),
+    show: pressWithLayers({}, "map.list.open"),
   },
   { name: "map-legend", show: pressInTurn("map.legend.title") },
   {

@@ -16,12 +16,8 @@ function MapCanvas({ viewport, overlays }) {
   const colors = getMapColors(useTheme().dark);
   const basePaths = useMemo(() => createBasePaths(viewport), [viewport]);
   const formatPath = createPathFormatter(viewport);
-  const { position, markers, selectedMarker } = overlays;
   const { width, height } = viewport;
-  const labels = createLabels(
-    viewport,
-    [selectedMarker, position, ...markers].filter(Boolean),
-  );
+  const labels = createLabels(viewport, overlays);
 
   return (
     <View

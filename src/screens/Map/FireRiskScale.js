@@ -5,9 +5,11 @@ import {
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Text from "~/components/Text";
+import { useDataset } from "~/hooks/useDataset";
+import { useHasLargeText } from "~/hooks/useHasLargeText";
 import { createThemedStyles } from "~/theme";
 import { getFireRiskColors } from "~/theme/fireRiskColors";
-import { FLOATING_STYLE, MAX_FONT_SCALE } from "./floatingStyle";
+import { FLOATING_STYLE } from "./floatingStyle";
 
 function Step({ index }) {
   const styles = useStyles();
@@ -16,7 +18,6 @@ function Step({ index }) {
     <Text
       variant="badge"
       color={text}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.step, { backgroundColor: fill }]}
     >
       {formatFireRiskIndex(index)}
@@ -28,6 +29,11 @@ function Step({ index }) {
 export default function FireRiskScale({ indexByCode }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasData = useDataset("fire-risk").payload !== null;
+  // With large text the key would cover a small map, and the legend has it too.
+  const hasLargeText = useHasLargeText();
+  if (!hasData || hasLargeText) return null;
+
   const hasForecast = Object.values(indexByCode).some(
     (index) => index !== null,
   );
@@ -35,9 +41,7 @@ export default function FireRiskScale({ indexByCode }) {
 
   return (
     <View style={styles.card} testID="map-fire-scale">
-      <Text variant="badge" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {t("map.fireRisk.title", { context })}
-      </Text>
+      <Text variant="badge">{t("map.fireRisk.title", { context })}</Text>
       {hasForecast && (
         <View aria-hidden style={styles.steps}>
           {FIRE_RISK_INDEXES.map((index) => (
@@ -45,12 +49,7 @@ export default function FireRiskScale({ indexByCode }) {
           ))}
         </View>
       )}
-      <Text
-        variant="badge"
-        weight="regular"
-        color="onSurfaceVariant"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <Text variant="badge" weight="regular" color="onSurfaceVariant">
         {t("map.fireRisk.hint", { context })}
       </Text>
     </View>

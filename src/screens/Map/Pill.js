@@ -2,7 +2,10 @@ import { Pressable, StyleSheet, View } from "react-native";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import { useTheme } from "~/theme";
-import { FLOATING_STYLE, MAX_FONT_SCALE } from "./floatingStyle";
+import { FLOATING_STYLE } from "./floatingStyle";
+
+// A pill grows less than a sheet, where the same facts are, so that some map is left.
+const MAX_FONT_SCALE = 1.3;
 
 /** A short line over the map, and a button if it has `onPress`. Colours are theme names or values. */
 export default function Pill({

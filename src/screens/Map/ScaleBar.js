@@ -2,9 +2,9 @@ import { StyleSheet, View } from "react-native";
 import Text from "~/components/Text";
 import { getMetersPerDp } from "~/map/viewport";
 import { SCREEN_PADDING, useTheme } from "~/theme";
-import { getMapColors } from "~/theme/mapColors";
+import { getMapColors, withOpacity } from "~/theme/mapColors";
 
-const MAX_WIDTH = 96;
+const MAX_WIDTH = 80;
 
 /** Returns the largest of 1, 2 and 5 times a power of ten that is at most `maxMeters`. */
 function getRoundDistance(maxMeters) {
@@ -13,12 +13,16 @@ function getRoundDistance(maxMeters) {
 }
 
 export default function ScaleBar({ viewport }) {
-  const { label: color } = getMapColors(useTheme().dark);
+  const { label: color, labelHalo } = getMapColors(useTheme().dark);
   const metersPerDp = getMetersPerDp(viewport);
   const meters = getRoundDistance(MAX_WIDTH * metersPerDp);
 
   return (
-    <View aria-hidden style={styles.scale} testID="map-scale">
+    <View
+      aria-hidden
+      style={[styles.scale, { backgroundColor: withOpacity(labelHalo, 0.85) }]}
+      testID="map-scale"
+    >
       <View
         style={[
           styles.bar,
@@ -40,8 +44,10 @@ export default function ScaleBar({ viewport }) {
 const styles = StyleSheet.create({
   scale: {
     position: "absolute",
-    left: SCREEN_PADDING + 2,
+    left: SCREEN_PADDING,
     bottom: 8,
+    paddingHorizontal: 8,
+    borderRadius: 9,
     flexDirection: "row",
     alignItems: "center",
     gap: 6,

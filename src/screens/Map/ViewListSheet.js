@@ -8,6 +8,7 @@ import Sheet from "~/components/Sheet";
 import StateMessage from "~/components/StateMessage";
 import Text from "~/components/Text";
 import FireRiskBadge from "~/containers/FireRiskSheet/FireRiskBadge";
+import { useDataset } from "~/hooks/useDataset";
 import { useDatasetState } from "~/hooks/useDatasetState";
 import { useWarningFreshness } from "~/hooks/useWarningStatus";
 import { formatInteger } from "~/i18n/format";
@@ -89,6 +90,7 @@ function PointSection({ layer, pointSet, viewport, renderRow }) {
 
 function FireRiskSection({ indexByCode, viewport, onSelect }) {
   const { t } = useTranslation();
+  const hasData = useDataset("fire-risk").payload !== null;
   const municipalities = useMemo(
     () => listMunicipalitiesInView(viewport).map((id) => ({ id })),
     [viewport],
@@ -104,7 +106,11 @@ function FireRiskSection({ indexByCode, viewport, onSelect }) {
         renderRow={({ id: code }) => (
           <ListRow
             title={getMunicipality(code).name}
-            description={t(`fire.levels.${indexByCode[code] ?? "none"}`)}
+            description={t(
+              hasData
+                ? `fire.levels.${indexByCode[code] ?? "none"}`
+                : "common.noData",
+            )}
             trailing={<FireRiskBadge index={indexByCode[code]} />}
             onPress={() => onSelect(code)}
           />

@@ -17,6 +17,7 @@ import { createOverlays } from "~/map/overlays";
 import BottomBar from "./BottomBar";
 import LayerChips from "./LayerChips";
 import LegendSheet from "./LegendSheet";
+import MapFrame from "./MapFrame";
 import MapStatus from "./MapStatus";
 import MemberListSheet from "./MemberListSheet";
 import MemberSheet from "./MemberSheet";
@@ -113,14 +114,16 @@ export default function MapScreen() {
   return (
     <Screen title={t("common.tab.Map")} actions={actions} testID="map-screen">
       <View style={styles.map} onLayout={handleLayout}>
-        <Renderer
-          {...rendererProps}
-          viewport={viewport}
-          overlays={overlays}
-          onCameraChange={moveTo}
-          onMapPress={handleMapPress}
-          onMarkerPress={handleMarkerPress}
-        />
+        <MapFrame>
+          <Renderer
+            {...rendererProps}
+            viewport={viewport}
+            overlays={overlays}
+            onCameraChange={moveTo}
+            onMapPress={handleMapPress}
+            onMarkerPress={handleMarkerPress}
+          />
+        </MapFrame>
         <View style={styles.controls}>
           <LayerChips layers={layers} onToggle={toggleLayer} />
           <MapStatus

@@ -5,7 +5,9 @@ import { boundaries } from "~/location/boundaries";
 import { constrainCamera, fitBbox, SWEDEN_BBOX } from "~/map/viewport";
 
 const MUNICIPALITY_ZOOM = 9;
-const FRAME_PADDING = 56;
+const FRAME_PADDING = 48;
+// The chips above and the controls below hide about this much of the map.
+const CONTROLS_HEIGHT = 88;
 // The header and the tab bar, until the map has been measured.
 const ESTIMATED_BAR_HEIGHT = 160;
 
@@ -18,7 +20,8 @@ export function getMunicipalityTarget(code, zoom) {
 function resolveCamera(target, size) {
   if (!target.bbox) return target;
   const fit = { padding: FRAME_PADDING, maxZoom: target.maxZoom };
-  return constrainCamera(fitBbox(target.bbox, size, fit));
+  const clearSize = { ...size, height: size.height - CONTROLS_HEIGHT };
+  return constrainCamera(fitBbox(target.bbox, clearSize, fit));
 }
 
 /**
