@@ -174,9 +174,9 @@ describe("the VMA fallback to Krisinformation.se", () => {
     });
 
     it("does not revive it after a Cancel", async () => {
+      setPortalVma();
       stub.endVma();
       await startSrOutage();
-      setPortalVma();
       assert.deepEqual(
         (await pollItemsAfter()).map((item) => item.level),
         ["none"],
