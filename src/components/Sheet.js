@@ -3,8 +3,8 @@ import { Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSideInsets } from "~/hooks/useSideInsets";
 import { createThemedStyles, SCREEN_PADDING } from "~/theme";
-import AppModal from "./AppModal";
 import IconButton from "./IconButton";
+import SheetModal from "./SheetModal";
 import Text from "./Text";
 
 /** A modal bottom sheet, shown while it is mounted. `isFlush` removes the side padding, for rows. */
@@ -24,7 +24,7 @@ export default function Sheet({
   const styles = useStyles();
 
   return (
-    <AppModal transparent animationType="fade" onDismiss={onDismiss}>
+    <SheetModal onDismiss={onDismiss}>
       <View
         style={[
           styles.backdrop,
@@ -69,7 +69,7 @@ export default function Sheet({
           </ScrollView>
         </View>
       </View>
-    </AppModal>
+    </SheetModal>
   );
 }
 

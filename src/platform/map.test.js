@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { SECOND_MS } from "@vardkase/domain/time.js";
+import { Modal, Platform } from "react-native";
 import { PIN_BITMAPS } from "~/assets/pins";
 import { createFakeServices } from "../../dev/services/createFakeServices";
 import { createFireRiskPayload } from "../../dev/testing/fireRiskFixtures";
@@ -21,6 +22,7 @@ jest.mock("react-native-maps", () =>
 );
 
 const LOAD_TIMEOUT_MS = 10 * SECOND_MS;
+const BITMAP_PROP = Platform.select({ android: "image", ios: "icon" });
 const INLAND_COORDINATE = {
   latitude: INLAND_POINT.lat,
   longitude: INLAND_POINT.lon,
@@ -42,7 +44,7 @@ const queryMapElements = (testId) =>
 const getMapView = () => queryMapElements("map-google")[0];
 const findMarker = (bitmapName) =>
   queryMapElements("google-marker").find(
-    ({ props }) => props.icon === PIN_BITMAPS[bitmapName],
+    ({ props }) => props[BITMAP_PROP] === PIN_BITMAPS[bitmapName],
   );
 
 async function emitMapEvent(propName, nativeEvent) {
@@ -176,6 +178,21 @@ describe("the events that the library sends", () => {
     });
 
     expect(screen.getByTestId("map-pin-sheet")).toHaveTextContent(/Vägarbete/);
+  });
+
+  test("a cluster's list and a member's sheet share one modal, as iOS needs", async () => {
+    services.relay.setPayload(
+      "shelters",
+      createShelterPayload([{}, { address: "Kajen 1" }]),
+    );
+    await openMap();
+    fireEvent.press(findMarker("shelters_2"));
+    const modal = screen.UNSAFE_getByType(Modal);
+
+    await pressControl(/Kajen 1/);
+
+    expect(screen.getByText("Vägbeskrivning")).toBeVisible();
+    expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
   });
 
   test("a finished pan redraws the overlays and is not sent back to the map", async () => {

@@ -1,7 +1,10 @@
+import { Platform } from "react-native";
 import { Marker } from "react-native-maps";
 import { PIN_BITMAPS } from "~/assets/pins";
 import { getBitmapName } from "~/map/pins";
 
+// Android's marker has only `image`, and on iOS that prop would create a view.
+const BITMAP_PROP = Platform.OS === "android" ? "image" : "icon";
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const Z_INDEXES = { position: 1, cluster: 2, pin: 3, halo: 4, selected: 5 };
 
@@ -10,7 +13,7 @@ function BitmapMarker({ point: { lat, lon }, bitmapName, zIndex, onPress }) {
   return (
     <Marker
       coordinate={{ latitude: lat, longitude: lon }}
-      icon={PIN_BITMAPS[bitmapName]}
+      {...{ [BITMAP_PROP]: PIN_BITMAPS[bitmapName] }}
       anchor={CENTER_ANCHOR}
       tracksViewChanges={false}
       zIndex={zIndex}

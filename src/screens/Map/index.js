@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import IconButton from "~/components/IconButton";
 import Screen from "~/components/Screen";
+import SheetModal from "~/components/SheetModal";
 import FireRiskSheet from "~/containers/FireRiskSheet";
 import MapCredit from "~/containers/Map/MapCredit";
 import { getItemDatasetName } from "~/lib/itemPresentation";
@@ -94,6 +95,53 @@ export default function MapScreen() {
 
   const sheetProps = { position, onDismiss: closeSheet };
   const listProps = { ...sheetProps, onSelectShelter: openMember };
+  const sheetRenderers = {
+    member: () =>
+      data.selectedMember && (
+        <MemberSheet member={data.selectedMember} {...sheetProps} />
+      ),
+    areas: ({ items }) => (
+      <MemberListSheet
+        title={t("map.areasTitle")}
+        members={areaItemsInView.filter(({ incidentId }) =>
+          items.some((item) => item.incidentId === incidentId),
+        )}
+        {...listProps}
+      />
+    ),
+    cluster: ({ members }) => (
+      <MemberListSheet
+        title={t("map.clusterTitle", { count: members.length })}
+        members={members}
+        {...listProps}
+      />
+    ),
+    list: () => (
+      <ViewListSheet
+        viewport={viewport}
+        layers={layers}
+        data={data}
+        areaItems={areaItemsInView}
+        onSelectMunicipality={openFireRisk}
+        {...listProps}
+      />
+    ),
+    fireRisk: ({ municipalityCode }) => (
+      <FireRiskSheet
+        municipalityCode={municipalityCode}
+        onDismiss={closeSheet}
+      />
+    ),
+    legend: () => (
+      <LegendSheet
+        isSimplified={isSimplified}
+        onRetry={retryLoad}
+        onDismiss={closeSheet}
+      />
+    ),
+  };
+  const sheetElement = sheet && sheetRenderers[sheet.type](sheet);
+
   const actions = (
     <View style={styles.actions}>
       <IconButton
@@ -142,47 +190,8 @@ export default function MapScreen() {
         {(isSimplified || layers.fireRisk) && <MapCredit />}
       </View>
 
-      {sheet?.type === "member" && data.selectedMember && (
-        <MemberSheet member={data.selectedMember} {...sheetProps} />
-      )}
-      {sheet?.type === "areas" && (
-        <MemberListSheet
-          title={t("map.areasTitle")}
-          members={areaItemsInView.filter(({ incidentId }) =>
-            sheet.items.some((item) => item.incidentId === incidentId),
-          )}
-          {...listProps}
-        />
-      )}
-      {sheet?.type === "cluster" && (
-        <MemberListSheet
-          title={t("map.clusterTitle", { count: sheet.members.length })}
-          members={sheet.members}
-          {...listProps}
-        />
-      )}
-      {sheet?.type === "list" && (
-        <ViewListSheet
-          viewport={viewport}
-          layers={layers}
-          data={data}
-          areaItems={areaItemsInView}
-          onSelectMunicipality={openFireRisk}
-          {...listProps}
-        />
-      )}
-      {sheet?.type === "fireRisk" && (
-        <FireRiskSheet
-          municipalityCode={sheet.municipalityCode}
-          onDismiss={closeSheet}
-        />
-      )}
-      {sheet?.type === "legend" && (
-        <LegendSheet
-          isSimplified={isSimplified}
-          onRetry={retryLoad}
-          onDismiss={closeSheet}
-        />
+      {sheetElement && (
+        <SheetModal onDismiss={closeSheet}>{sheetElement}</SheetModal>
       )}
     </Screen>
   );
