@@ -15,16 +15,28 @@ const OUTPUT_DIRECTORY = fileURLToPath(
 export async function serveApp() {
   if (process.env.APP_URL) return async () => {};
 
-  await execa("expo", ["export", "--platform", "web", "--no-minify", "dev"], {
-    cwd: ROOT_DIRECTORY,
-    preferLocal: true,
-    stdio: "inherit",
-    env: {
-      EXPO_OFFLINE: "1",
-      EXPO_NO_TELEMETRY: "1",
-      EXPO_UNSTABLE_HEADLESS: "1",
+  await execa(
+    "expo",
+    [
+      "export",
+      "--platform",
+      "web",
+      "--no-minify",
+      "--output-dir",
+      OUTPUT_DIRECTORY,
+      "dev",
+    ],
+    {
+      cwd: ROOT_DIRECTORY,
+      preferLocal: true,
+      stdio: "inherit",
+      env: {
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        EXPO_UNSTABLE_HEADLESS: "1",
+      },
     },
-  });
+  );
   const server = Fastify({ forceCloseConnections: true });
   await server.register(fastifyStatic, { root: OUTPUT_DIRECTORY });
   process.env.APP_URL = await server.listen({ host: "127.0.0.1", port: 0 });
