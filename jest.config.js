@@ -6,8 +6,6 @@ const TRANSFORMED_PACKAGES = [
   "@shopify",
   "@?expo",
   "cheap-ruler",
-  "flatbush",
-  "flatqueue",
   "geokdbush",
   "kdbush",
   "lineclip",
