@@ -48,9 +48,9 @@ function getDistanceToLines(position, lines) {
 
 function isAnyVertexNear(geometry, lines, searchBbox) {
   return coordAll(geometry).some(
-    (position) =>
-      doBboxesOverlap([...position, ...position], searchBbox) &&
-      getDistanceToLines(position, lines) <= LINE_TOLERANCE_KM,
+    ([lon, lat]) =>
+      doBboxesOverlap([lon, lat, lon, lat], searchBbox) &&
+      getDistanceToLines([lon, lat], lines) <= LINE_TOLERANCE_KM,
   );
 }
 

@@ -64,6 +64,11 @@ for (const [name, geoJson, expectedCodes] of [
   ["a polygon 1 km outside", createPolygon([15, 59, 16, 59.99]), []],
   ["a line that crosses one", createLine([15.5, 59], [15.5, 62]), ["2080"]],
   ["a line ending 4 km away", createLine([15.5, 59], [15.5, 59.964]), ["2080"]],
+  [
+    "a line with altitudes",
+    createLine([15.5, 59, 0], [15.5, 59.964, 0]),
+    ["2080"],
+  ],
   ["a line ending 6 km away", createLine([15.5, 59], [15.5, 59.946]), []],
   ["a line passing 4 km away", createLine([14.93, 59], [14.93, 62]), ["2080"]],
 ]) {
