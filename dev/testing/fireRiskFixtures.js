@@ -3,7 +3,7 @@ import { getForecastDates } from "@vardkase/domain/fireRisk.js";
 import { MUNICIPALITIES } from "@vardkase/domain/municipalities.js";
 import { getIsoTime, SUNDSVALL } from "./fixtures.js";
 
-export const IN_SEASON_INDEXES = [5, 6, 4, 3, 2, 1];
+const IN_SEASON_INDEXES = [5, 6, 4, 3, 2, 1];
 export const OUT_OF_SEASON_INDEXES = [null, null, null, null, null, null];
 
 /** Returns the fields that give a FireRisk a ban. */

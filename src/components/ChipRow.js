@@ -22,7 +22,7 @@ export default function ChipRow({ options, selectedValues, onSelect, style }) {
         const color = isSelected ? "onPrimary" : "onSurface";
         return (
           <Chip
-            key={label}
+            key={value}
             selected={isSelected}
             showSelectedCheck={false}
             hitSlop={HIT_SLOP}

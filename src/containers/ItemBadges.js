@@ -7,7 +7,7 @@ import { isDatasetStale } from "~/datasets/freshness";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useDataset } from "~/hooks/useDataset";
 import { useNow } from "~/hooks/useNow";
-import { getItemDatasetName } from "~/lib/itemPresentation";
+import { getItemDatasetName, isWeatherMessage } from "~/lib/itemPresentation";
 
 /** The badges of an item, as siblings: its level or state, and the stale mark. */
 export default function ItemBadges({ item }) {
@@ -18,14 +18,14 @@ export default function ItemBadges({ item }) {
     isDatasetStale(dataset, deviceNow),
   );
   const isEnded = item.endedAt !== null;
-  const isMessage = item.kind === "warning" && item.level === "none";
+
   const isPlanned = item.source === "traffic" && isUpcoming(item, now);
 
   return (
     <>
       {item.level !== "none" && !isEnded && <LevelBadge level={item.level} />}
       {isEnded && <Badge icon="check" label={t("common.badge.ended")} />}
-      {isMessage && !isEnded && (
+      {isWeatherMessage(item) && !isEnded && (
         <Badge icon="information" label={t("common.badge.message")} />
       )}
       {item.kind === "accident" && isRoadClosed(item) && (

@@ -11,6 +11,8 @@ import {
 } from "@vardkase/domain/time.js";
 
 const RELATIVE_DAY_OFFSETS = { today: 0, yesterday: -1, tomorrow: 1 };
+// Their validTo only limits how long the item is listed. It is not the end of the danger or the ban.
+const KINDS_WITHOUT_VALIDITY = ["vma", "burnBan"];
 
 export function capitalizeFirst(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -52,8 +54,9 @@ export function formatTime(time, now, t) {
     : formatDayAndTime(timestamp, now, t);
 }
 
-/** Formats an item's period of validity, or returns null if it has no start and no end. */
-export function formatValidity({ validFrom, validTo }, now, t) {
+/** Formats an item's period of validity, or returns null if its source states none. */
+export function formatValidity({ kind, validFrom, validTo }, now, t) {
+  if (KINDS_WITHOUT_VALIDITY.includes(kind)) return null;
   if (validFrom === null && validTo === null) return null;
   const from = validFrom && formatDayAndTime(validFrom, now, t);
   const to = validTo && formatDayAndTime(validTo, now, t);

@@ -31,6 +31,12 @@ test("formatValidity names an open end", () => {
   );
 });
 
+test.each(["vma", "burnBan"])("formatValidity gives a %s no end", (kind) => {
+  const item = { kind, validFrom: null, validTo: "2027-01-14T01:00:00Z" };
+
+  expect(formatValidity(item, NOW, t)).toBeNull();
+});
+
 test.each([
   [3, "10 m"],
   [144, "140 m"],

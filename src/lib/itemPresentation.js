@@ -50,3 +50,8 @@ export function getItemSourceName(item, t) {
   if (item.publisher === "krisinformation") return t("common.source.news");
   return t(`common.source.${getItemDatasetName(item)}`);
 }
+
+/** Returns whether `item` is one of SMHI's messages, which rank below a yellow warning. */
+export function isWeatherMessage(item) {
+  return item.kind === "warning" && item.level === "none";
+}

@@ -98,7 +98,7 @@ export default function BurnBanNotice({ burnBan }) {
             {...(!isCurrent && { weight: "semibold", color: "caution" })}
           >
             {t(isCurrent ? "fire.ban.checked" : "fire.ban.outdated", {
-              source: t("common.source.fire-risk"),
+              source: t("common.source.burnBan"),
               time: formatDayAndTime(checkedAt, now, t),
             })}
           </Text>

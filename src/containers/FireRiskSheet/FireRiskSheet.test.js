@@ -239,3 +239,12 @@ test("after a failure, the ban is unknown and a retry loads the forecast", async
 
   expect(getRowLabels()).toHaveLength(6);
 });
+
+test("credits the county boards, not SMHI, for the ban status", async () => {
+  servePayload();
+  await openSheet();
+
+  expect(
+    screen.getByText("Länsstyrelserna via MCF, i dag 14:32"),
+  ).toBeVisible();
+});

@@ -5,6 +5,7 @@ import {
 } from "@vardkase/domain/feedItem.js";
 import { FEED_DATASET_NAMES } from "~/datasets/definitions";
 import { groupRowsByDay } from "~/lib/groupRowsByDay";
+import { isWeatherMessage } from "~/lib/itemPresentation";
 
 /** The Feed's chips: the datasets that each lists, and whether its empty state means "no warnings". */
 export const FEED_FILTERS = {
@@ -25,13 +26,14 @@ export function getFeedRows({ itemsByDataset, filter, countyCode, now, t }) {
     countyCode === null ||
     item.source === "crisis" ||
     appliesToCounty(item, countyCode);
-  const isMessage = (item) => item.kind === "warning" && item.level === "none";
+
   const isPinned = (item) => item.kind === "vma" && isActiveWarning(item, now);
 
   const items = FEED_FILTERS[filter].names
     .flatMap((name) => itemsByDataset[name])
     .filter(
-      (item) => isInScope(item) && !(filter === "warnings" && isMessage(item)),
+      (item) =>
+        isInScope(item) && !(filter === "warnings" && isWeatherMessage(item)),
     )
     .sort(compareByUpdatedAt);
 

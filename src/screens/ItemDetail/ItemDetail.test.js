@@ -122,6 +122,30 @@ test("an open item that leaves the data keeps its text and says so", async () =>
   expect(getDetail().getByText("Koka dricksvattnet i Timrå")).toBeVisible();
 });
 
+test("a removed item keeps its latest wording", async () => {
+  await openItem("news", createNewsItem());
+  services.relay.setItems("news", [createNewsItem({ body: "Ny text." })]);
+  await advanceTime(MINUTE_MS);
+
+  services.relay.setItems("news", []);
+  await advanceTime(MINUTE_MS);
+
+  expect(getDetail().getByText("Ny text.")).toBeVisible();
+});
+
+test("a linked item is not reported as gone while a dataset loads", async () => {
+  services.fetch = (url, options) =>
+    url.endsWith("/traffic")
+      ? new Promise(() => {})
+      : services.relay.fetch(url, options);
+  services.linking.initialUrl = "vardkase://item/traffic:1";
+
+  await renderApp(services);
+
+  expect(getDetail().getByRole("progressbar")).toBeVisible();
+  expect(getDetail().queryByText("Meddelandet finns inte kvar")).toBeNull();
+});
+
 test("a link to an unknown item says that it is gone", async () => {
   services.linking.initialUrl = "vardkase://item/unknown";
   await renderApp(services);

@@ -32,11 +32,7 @@ export default function TextCard({ item, isRemoved }) {
   const { title, body } = getItemText(item, i18n.language);
   const isTranslated = i18n.language in item.translations;
   const textLanguage = isTranslated ? i18n.language : "sv";
-  // A VMA's validTo is only a technical upper bound.
-  const validity =
-    item.kind !== "vma" &&
-    item.kind !== "burnBan" &&
-    formatValidity(item, now, t);
+  const validity = formatValidity(item, now, t);
 
   return (
     <Card contentStyle={styles.card}>

@@ -1,5 +1,4 @@
 import { getMunicipality } from "@vardkase/domain/municipalities.js";
-import { getRoadDistanceMeters } from "@vardkase/domain/roadSection.js";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Text from "~/components/Text";
@@ -7,10 +6,11 @@ import { useHasLargeText } from "~/hooks/useHasLargeText";
 import { useNow } from "~/hooks/useNow";
 import { useTrafficOrigin } from "~/hooks/useTrafficOrigin";
 import { formatDistance, formatValidity } from "~/i18n/format";
+import { getTrafficDistanceMeters } from "~/lib/getTrafficDistanceMeters";
 import { createThemedStyles } from "~/theme";
 
 function formatDistanceFromOrigin(item, origin, t) {
-  const distanceMeters = origin && getRoadDistanceMeters(item, origin);
+  const distanceMeters = getTrafficDistanceMeters(item, origin);
   if (distanceMeters === null) return null;
   return t(
     origin.isPosition

@@ -5,9 +5,12 @@ import IconButton from "~/components/IconButton";
 import Notice from "~/components/Notice";
 import Screen from "~/components/Screen";
 import ScrollContent from "~/components/ScrollContent";
+import Skeleton from "~/components/Skeleton";
 import StateMessage from "~/components/StateMessage";
 import ConnectionBar from "~/containers/ConnectionBar";
 import DatasetPlaceholder from "~/containers/DatasetPlaceholder";
+import { FEED_DATASET_NAMES } from "~/datasets/definitions";
+import { useAppStore } from "~/hooks/useAppStore";
 import { useNow } from "~/hooks/useNow";
 import { useShareItem } from "~/hooks/useShareItem";
 import { formatDayAndTime } from "~/i18n/format";
@@ -18,19 +21,28 @@ import SourceCard from "./SourceCard";
 import TextCard from "./TextCard";
 import { useIncident } from "./useIncident";
 
+const ITEM_DATASET_NAMES = [...FEED_DATASET_NAMES, "fire-risk"];
+
 function MissingItem({ onBack }) {
   const { t } = useTranslation();
+  const isLoading = useAppStore("datasets", (datasets) =>
+    ITEM_DATASET_NAMES.some((name) => !datasets[name].isSettled),
+  );
   return (
     <Screen title={t("item.title.unknown")} testID="item-detail-screen">
       <ScrollContent>
         <DatasetPlaceholder isWarningList names={["vma", "weather", "news"]}>
-          <StateMessage
-            icon="text-box-remove-outline"
-            title={t("item.missing.title")}
-            text={t("item.missing.text")}
-          >
-            <Button label={t("common.back")} onPress={onBack} />
-          </StateMessage>
+          {isLoading ? (
+            <Skeleton />
+          ) : (
+            <StateMessage
+              icon="text-box-remove-outline"
+              title={t("item.missing.title")}
+              text={t("item.missing.text")}
+            >
+              <Button label={t("common.back")} onPress={onBack} />
+            </StateMessage>
+          )}
         </DatasetPlaceholder>
       </ScrollContent>
     </Screen>

@@ -17,7 +17,7 @@ export function useIncident(incidentId) {
   const currentItem =
     itemLists.flat().find((item) => item.incidentId === incidentId) ?? null;
   const [lastItem, setLastItem] = useState(currentItem);
-  if (currentItem !== null && currentItem.id !== lastItem?.id)
+  if (currentItem !== null && currentItem !== lastItem)
     setLastItem(currentItem);
 
   return {

@@ -5,7 +5,7 @@ import {
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Text from "~/components/Text";
-import { useDataset } from "~/hooks/useDataset";
+import { useHasFireRiskToday } from "~/hooks/useFireRiskIndexes";
 import { useHasLargeText } from "~/hooks/useHasLargeText";
 import { createThemedStyles } from "~/theme";
 import { getFireRiskColors } from "~/theme/fireRiskColors";
@@ -29,7 +29,7 @@ function Step({ index }) {
 export default function FireRiskScale({ indexByCode }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasData = useDataset("fire-risk").payload !== null;
+  const hasData = useHasFireRiskToday();
   // With large text the key would cover a small map, and the legend has it too.
   const hasLargeText = useHasLargeText();
   if (!hasData || hasLargeText) return null;

@@ -1,19 +1,15 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { MINUTE_MS } from "@vardkase/domain/time.js";
 import { createFakeServices } from "../../../dev/services/createFakeServices";
-import {
-  createBurnBan,
-  createFireRiskPayload,
-  OUT_OF_SEASON_INDEXES,
-} from "../../../dev/testing/fireRiskFixtures";
+import { createFireRiskPayload } from "../../../dev/testing/fireRiskFixtures";
 import { createVma, getIsoTime } from "../../../dev/testing/fixtures";
 import { getSvgMapProps, tapMap } from "../../../dev/testing/mapControls";
 import {
   createAreaWarning,
   createPolicePin,
   INLAND_POINT,
-  SEA_POINT,
 } from "../../../dev/testing/mapFixtures";
+import { openMap, openViewList } from "../../../dev/testing/openMap";
 import {
   openTab,
   pressControl,
@@ -23,16 +19,6 @@ import { createShelterPayload } from "../../../dev/testing/shelterFixtures";
 import { advanceTime } from "../../../dev/testing/startRuntime";
 import { createTrafficItem } from "../../../dev/testing/trafficFixtures";
 
-const FORECAST_DATES = [
-  "13 jan",
-  "14 jan",
-  "15 jan",
-  "16 jan",
-  "17 jan",
-  "18 jan",
-];
-const OPEN_LIST = "Visa kartbilden som lista";
-
 let services;
 
 beforeEach(() => {
@@ -41,81 +27,13 @@ beforeEach(() => {
   services.relay.setPayload("shelters", createShelterPayload([{}]));
 });
 
-async function openMap() {
-  await renderApp(services);
-  await openTab("Karta");
-}
-
-async function tapFireRiskLayer(point) {
-  await openMap();
-  await pressControl("Brandrisk");
-  await tapMap(point);
-  return within(screen.getByTestId("fire-risk-sheet"));
-}
-
-function expectForecastRows(sheet, expectedTexts) {
-  const rows = sheet.getAllByTestId("fire-risk-day");
-  expect(rows).toHaveLength(6);
-  rows.forEach((row, index) =>
-    expect(row).toHaveAccessibleName(
-      new RegExp(`${FORECAST_DATES[index]}.*${expectedTexts[index]}`),
-    ),
-  );
-}
-
 const getMarkerLayers = () =>
   getSvgMapProps().overlays.markers.map(({ layer }) => layer);
-
-describe("the fire risk layer", () => {
-  test("acceptance check 8: in season, a tap shows six dated rows and the burning ban", async () => {
-    services.relay.setPayload(
-      "fire-risk",
-      createFireRiskPayload(createBurnBan()),
-    );
-
-    const sheet = await tapFireRiskLayer(INLAND_POINT);
-
-    expect(sheet.getByRole("header", { name: "Sundsvall" })).toBeVisible();
-    expectForecastRows(
-      sheet,
-      ["5", "5E", "4", "3", "2", "1"].map((level) => `nivå ${level},`),
-    );
-    expect(sheet.getByText("Eldningsförbud")).toBeVisible();
-  });
-
-  test("acceptance check 8: out of season, a tap shows six dated rows without a forecast and the ban status", async () => {
-    services.relay.setPayload(
-      "fire-risk",
-      createFireRiskPayload({ indexes: OUT_OF_SEASON_INDEXES }),
-    );
-
-    const sheet = await tapFireRiskLayer(INLAND_POINT);
-
-    expectForecastRows(sheet, Array(6).fill("Ingen prognos"));
-    expect(sheet.getByText("Inget eldningsförbud registrerat")).toBeVisible();
-  });
-
-  test("a tap at sea says so", async () => {
-    const sheet = await tapFireRiskLayer(SEA_POINT);
-
-    expect(sheet.getByText("Till havs eller utomlands")).toBeVisible();
-  });
-
-  test("the list leads to a municipality's forecast without a tap on the map", async () => {
-    await openMap();
-    await pressControl("Brandrisk");
-    await pressControl(OPEN_LIST);
-
-    await pressControl(/^Timrå/);
-
-    expect(screen.getAllByTestId("fire-risk-day")).toHaveLength(6);
-  });
-});
 
 describe("areas and pins", () => {
   test("an area opens a sheet that leads to Item detail", async () => {
     services.relay.setItems("weather", [createAreaWarning()]);
-    await openMap();
+    await openMap(services);
 
     await tapMap(INLAND_POINT);
     await pressControl("Visa detaljer");
@@ -127,7 +45,7 @@ describe("areas and pins", () => {
 
   test("a shelter's pin opens a sheet that leads to Directions", async () => {
     services.relay.setPayload("shelters", createShelterPayload([INLAND_POINT]));
-    await openMap();
+    await openMap(services);
 
     await tapMap(INLAND_POINT);
     await pressControl("Vägbeskrivning");
@@ -144,7 +62,7 @@ describe("areas and pins", () => {
         createPolicePin(INLAND_POINT, { eventType }),
       ),
     );
-    await openMap();
+    await openMap(services);
 
     await tapMap(INLAND_POINT);
 
@@ -156,7 +74,7 @@ describe("areas and pins", () => {
 
   test("a VMA that is withdrawn leaves the map and its open sheet", async () => {
     services.relay.setItems("vma", [createVma()]);
-    await openMap();
+    await openMap(services);
     await tapMap(INLAND_POINT);
     expect(screen.getByTestId("map-pin-sheet")).toBeVisible();
 
@@ -175,9 +93,9 @@ describe("areas and pins", () => {
       "traffic",
       [5, 300].map((distanceKm) => createTrafficItem({ distanceKm })),
     );
-    await openMap();
+    await openMap(services);
 
-    await pressControl(OPEN_LIST);
+    await openViewList();
 
     const rows = screen.getAllByTestId("map-list-row");
     expect(rows).toHaveLength(3);
@@ -188,10 +106,10 @@ describe("areas and pins", () => {
 
   test("a layer that is turned off stays off after a restart", async () => {
     services.relay.setItems("traffic", [createTrafficItem()]);
-    await openMap();
+    await openMap(services);
 
     await pressControl("Trafik");
-    await openMap();
+    await openMap(services);
 
     expect(getMarkerLayers()).toEqual(["shelters"]);
   });
@@ -200,7 +118,7 @@ describe("areas and pins", () => {
 describe("the camera", () => {
   test("opens on the municipality, and moves to the position only on request", async () => {
     services.location.position = INLAND_POINT;
-    await openMap();
+    await openMap(services);
     expect(getSvgMapProps().viewport.lon).toBeCloseTo(17.31, 1);
 
     await pressControl("Visa min plats");
@@ -213,7 +131,7 @@ describe("the camera", () => {
 
   test("the locate button offers the system settings when location is denied", async () => {
     services.location.condition = "denied";
-    await openMap();
+    await openMap(services);
 
     await pressControl("Visa min plats");
     await pressControl("Öppna telefonens inställningar");
@@ -227,7 +145,7 @@ describe("the camera", () => {
       validFrom: getIsoTime(1),
     });
     services.relay.setItems("traffic", [item]);
-    await openMap();
+    await openMap(services);
     await pressControl("Trafik");
     act(() =>
       services.linking.receiveUrl(`vardkase://item/${item.incidentId}`),
@@ -257,9 +175,9 @@ describe("the camera", () => {
 
 describe("data that is not current", () => {
   test("with current data the list says that no warning is in view", async () => {
-    await openMap();
+    await openMap(services);
 
-    await pressControl(OPEN_LIST);
+    await openViewList();
 
     expect(screen.getByText("Inga varningar i kartbilden.")).toBeVisible();
   });
@@ -267,11 +185,11 @@ describe("data that is not current", () => {
   test("offline, the map and its list say that warnings may be missing", async () => {
     await renderApp(services);
     services.connectivity.isOnline = false;
-    await openMap();
+    await openMap(services);
     expect(screen.getByText("Offline – visar data från 14:32")).toBeVisible();
     expect(screen.getByText("Varningar kan saknas")).toBeVisible();
 
-    await pressControl(OPEN_LIST);
+    await openViewList();
 
     expect(
       screen.getByText(/Appen vet inte om det finns varningar/),
@@ -279,20 +197,10 @@ describe("data that is not current", () => {
     expect(screen.queryByText(/^Inga /)).toBeNull();
   });
 
-  test("without fire risk data the map does not say that there is no forecast", async () => {
-    services.relay.setUnavailable("fire-risk", "error");
-    await openMap();
-
-    await pressControl("Brandrisk");
-
-    expect(screen.queryByText(/Ingen brandriskprognos/)).toBeNull();
-    expect(screen.getByText(/Källan svarar inte/)).toBeVisible();
-  });
-
   test("while the warnings load, the map says so", async () => {
     services.relay.fault = "stalled";
 
-    await openMap();
+    await openMap(services);
 
     expect(screen.getByText("Hämtar varningar …")).toBeVisible();
   });

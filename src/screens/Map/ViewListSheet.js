@@ -8,8 +8,8 @@ import Sheet from "~/components/Sheet";
 import StateMessage from "~/components/StateMessage";
 import Text from "~/components/Text";
 import FireRiskBadge from "~/containers/FireRiskSheet/FireRiskBadge";
-import { useDataset } from "~/hooks/useDataset";
 import { useDatasetState } from "~/hooks/useDatasetState";
+import { useHasFireRiskToday } from "~/hooks/useFireRiskIndexes";
 import { useWarningFreshness } from "~/hooks/useWarningStatus";
 import { formatInteger } from "~/i18n/format";
 import { getLayerDatasetNames } from "~/map/layers";
@@ -90,7 +90,7 @@ function PointSection({ layer, pointSet, viewport, renderRow }) {
 
 function FireRiskSection({ indexByCode, viewport, onSelect }) {
   const { t } = useTranslation();
-  const hasData = useDataset("fire-risk").payload !== null;
+  const hasData = useHasFireRiskToday();
   const municipalities = useMemo(
     () => listMunicipalitiesInView(viewport).map((id) => ({ id })),
     [viewport],

@@ -1,11 +1,11 @@
-import { getRoadDistanceMeters } from "@vardkase/domain/roadSection.js";
 import { getDistanceMeters } from "@vardkase/domain/shelters/nearest.js";
 import { formatDistance } from "~/i18n/format";
+import { getTrafficDistanceMeters } from "~/lib/getTrafficDistanceMeters";
 
 function getMemberDistanceMeters(member, position) {
   if (!member.kind) return getDistanceMeters(position, member);
   return member.source === "traffic"
-    ? getRoadDistanceMeters(member, position)
+    ? getTrafficDistanceMeters(member, position)
     : null;
 }
 

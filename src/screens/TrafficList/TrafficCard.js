@@ -1,4 +1,3 @@
-import { getRoadDistanceMeters } from "@vardkase/domain/roadSection.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Badge from "~/components/Badge";
@@ -14,6 +13,7 @@ import {
   formatMunicipalities,
   formatValidity,
 } from "~/i18n/format";
+import { getTrafficDistanceMeters } from "~/lib/getTrafficDistanceMeters";
 import { getItemIcon } from "~/lib/itemPresentation";
 
 const LABELLED_KINDS = ["accident", "closure", "roadwork"];
@@ -39,8 +39,7 @@ export default function TrafficCard({ item, origin }) {
   const openItem = useOpenItem();
   const hasLargeText = useHasLargeText();
   const isAccident = item.kind === "accident";
-  const distanceMeters =
-    origin && !item.isNationwide ? getRoadDistanceMeters(item, origin) : null;
+  const distanceMeters = getTrafficDistanceMeters(item, origin);
   const location = item.areaLabel ?? formatMunicipalities(item, t);
   const validity = formatValidity(item, now, t);
 
