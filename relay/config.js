@@ -113,7 +113,7 @@ export function loadSourceConfig(env) {
     trafikverketSchemaVersion:
       readString(env, "TRAFIKVERKET_SCHEMA_VERSION") ?? "1.6",
     userAgent: contactUrl
-      ? `Vardkase/1.0 (+${encodeURI(contactUrl)})`
+      ? `Vardkase/1.0 (+${new URL(contactUrl).href})`
       : "Vardkase/1.0",
     vmaPollIntervalMs: readInteger(env, "VMA_POLL_INTERVAL_MS", {
       defaultValue: 10 * SECOND_MS,

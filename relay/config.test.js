@@ -39,6 +39,14 @@ test("names CONTACT_URL in the User-Agent", () => {
   );
 });
 
+test("does not encode an encoded CONTACT_URL again", () => {
+  const CONTACT_URL = "https://example.org/v%C3%A5rdkase";
+  assert.equal(
+    loadConfig({ DATABASE_URL, CONTACT_URL }).userAgent,
+    `Vardkase/1.0 (+${CONTACT_URL})`,
+  );
+});
+
 for (const [variable, value] of [
   ["DATABASE_URL", undefined],
   ["DATABASE_URL", "mysql://localhost/relay"],
