@@ -5,10 +5,10 @@ const DATASET_GAUGES = [
   {
     name: "relay_dataset_age_seconds",
     help: "Time since the last successful poll, or +Inf before the first",
-    getValue: ({ record }) =>
-      record.fetchedAt === 0
+    getValue: (dataset) =>
+      dataset.record.fetchedAt === 0
         ? Infinity
-        : (Date.now() - record.fetchedAt) / SECOND_MS,
+        : (dataset.getNow() - dataset.record.fetchedAt) / SECOND_MS,
   },
   {
     name: "relay_dataset_consecutive_failures",

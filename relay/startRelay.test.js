@@ -10,6 +10,7 @@ import { startTcpProxy } from "../dev/testing/tcpProxy.js";
 import { createTestDatabase } from "../dev/testing/testDatabase.js";
 import { waitUntil } from "../dev/testing/waitUntil.js";
 import { loadConfig } from "./config.js";
+import { selectUnexpiredItems } from "./sources/shared/records.js";
 import { startRelay } from "./startRelay.js";
 
 let database;
@@ -51,7 +52,7 @@ async function startInstance(t, sources, databaseUrl = database.url) {
         }
       );
     });
-  return { stop, fetchDataset, waitForData };
+  return { url: relay.url, stop, fetchDataset, waitForData };
 }
 
 function waitForPolls(source, pollCount) {
@@ -140,7 +141,26 @@ test("an instance whose clock is a day ahead stores no future time", async (t) =
   assert.ok(hasCurrentTimes(await instance.waitForData(source), now));
 });
 
-test("a record and a schedule that are a day in the future give way to the next poll", async (t) => {
+test("an instance whose clock is a day ahead keeps a current warning in its topic", async (t) => {
+  const now = Date.now();
+  t.mock.method(Date, "now", () => now + DAY_MS);
+  const item = {
+    id: "warning",
+    validTo: new Date(now + HOUR_MS).toISOString(),
+  };
+  const source = createSource({
+    poll: () => ({ payload: { items: [item] } }),
+    topic: { name: "weather", selectItems: selectUnexpiredItems },
+  });
+  const instance = await startInstance(t, [source]);
+  await instance.waitForData(source);
+  const response = await fetch(`${instance.url}/v1/topics/weather`);
+  assert.deepEqual((await response.json()).items, [
+    { ...item, geometry: null },
+  ]);
+});
+
+test("a record and a schedule that are a day in the future are replaced by the next poll", async (t) => {
   const source = createSource();
   const firstInstance = await startInstance(t, [source]);
   await firstInstance.waitForData(source);

@@ -80,14 +80,17 @@ export class Dataset extends EventEmitter {
     );
   }
 
+  /** Whether this instance's clock differs from the database's by over MAX_CLOCK_SKEW_MS. */
+  get hasClockSkew() {
+    return (
+      this.#databaseClockOffsetMs !== null &&
+      Math.abs(this.#getDatabaseNow() - Date.now()) > MAX_CLOCK_SKEW_MS
+    );
+  }
+
   /** Returns the time. Where the clocks disagree, all instances follow the database's. */
   getNow() {
-    const now = Date.now();
-    if (this.#databaseClockOffsetMs === null) return now;
-    const databaseNow = Math.floor(
-      performance.now() + this.#databaseClockOffsetMs,
-    );
-    return Math.abs(databaseNow - now) > MAX_CLOCK_SKEW_MS ? databaseNow : now;
+    return this.hasClockSkew ? this.#getDatabaseNow() : Date.now();
   }
 
   /** Serves `record` from now on, unless the current record is newer. */
@@ -97,6 +100,7 @@ export class Dataset extends EventEmitter {
       this.source,
       clearFutureTimes(this.record, now),
       clearFutureTimes(record, now),
+      now,
     );
     const isUnchanged =
       compareRecords(mergedRecord, this.record) === 0 &&
@@ -127,6 +131,10 @@ export class Dataset extends EventEmitter {
       await this.synchronize();
       await this.#timer.sleep(REREAD_INTERVAL_MS);
     }
+  }
+
+  #getDatabaseNow() {
+    return Math.floor(performance.now() + this.#databaseClockOffsetMs);
   }
 
   async #exchangeRecords() {

@@ -41,13 +41,13 @@ export function clearFutureTimes(record, now) {
 }
 
 /** Lets the source add to `newer` what only `older` knows, such as a VMA's Cancel. */
-function mergeStates(source, newer, older) {
+function mergeStates(source, newer, older, now) {
   if (!source.mergeStates || !newer.state || !older.state) return newer;
   if (newer.state.hash === older.state.hash) return newer;
   const result = source.mergeStates({
     newerState: JSON.parse(newer.state.json),
     olderState: JSON.parse(older.state.json),
-    now: Date.now(),
+    now,
   });
   if (!result) return newer;
 
@@ -65,9 +65,9 @@ function mergeStates(source, newer, older) {
  * Returns the newer record, or `second` on a tie. Phones order data by `changedAt`, so it is raised
  * where the older record, which they may hold, would otherwise outrank it.
  */
-export function mergeRecords(source, first, second) {
+export function mergeRecords(source, first, second, now) {
   const [older, newer] = [first, second].sort(compareRecords);
-  const merged = mergeStates(source, newer, older);
+  const merged = mergeStates(source, newer, older, now);
   const isSamePayload = older.payload?.hash === merged.payload?.hash;
   const minChangedAt = older.changedAt + (isSamePayload ? 0 : 1);
   return merged.changedAt >= minChangedAt

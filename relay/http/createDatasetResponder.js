@@ -59,6 +59,10 @@ export function createDatasetResponder(dataset) {
 
   return function respond(request, response) {
     if (replies === null) return false;
+    // Phones take the time from Date, which Node otherwise fills from this instance's clock.
+    if (dataset.hasClockSkew) {
+      response.setHeader("date", new Date(dataset.getNow()).toUTCString());
+    }
     if (request.headers["if-none-match"]?.includes(replies.hash)) {
       response.writeHead(304, replies.notModifiedHeaders).end();
     } else {

@@ -20,7 +20,7 @@ function addEntryRoute(app, dataset, { httpClient, logger }) {
       const entry = await source.getEntry({
         key: request.params.key,
         payload: dataset.record.payload?.value ?? null,
-        now: Date.now(),
+        now: dataset.getNow(),
         httpClient,
         logger,
       });

@@ -41,7 +41,7 @@ export class Topic extends EventEmitter {
   refresh() {
     if (!this.hasData) return;
     const { record, source } = this.dataset;
-    const now = Date.now();
+    const now = this.dataset.getNow();
     const items = source.topic
       .selectItems(record.payload.value, now)
       .map((item) => ({ ...item, geometry: null }));

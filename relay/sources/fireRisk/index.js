@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
-import { isExpired } from "@vardkase/domain/feedItem.js";
+
 import { HOUR_MS, SECOND_MS } from "@vardkase/domain/time.js";
 import { SourceError } from "../../SourceError.js";
+import { selectUnexpiredItems } from "../shared/records.js";
 import { createEntryReader } from "./createEntryReader.js";
 import { createPayload } from "./createPayload.js";
 import { readBurnBans } from "./readBurnBans.js";
@@ -19,10 +20,6 @@ const EMPTY_STATE = {
   bans: null,
   stampedAt: 0,
 };
-
-function selectItems(payload, now) {
-  return payload.items.filter((item) => !isExpired(item, now));
-}
 
 /** Backs off further than other sources, because a retry can download the grids again. */
 function getRetryDelayMs(failureCount) {
@@ -97,7 +94,7 @@ export function createFireRiskSource({ config, boundaries }) {
     name: "fire-risk",
     intervalMs: INTERVAL_MS,
     getRetryDelayMs,
-    topic: { name: "burnBan", selectItems },
+    topic: { name: "burnBan", selectItems: selectUnexpiredItems },
     countItems: (payload) => Object.keys(payload.municipalities).length,
     getEntry: createEntryReader({ config, boundaries }),
     poll,

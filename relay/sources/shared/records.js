@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { isExpired } from "@vardkase/domain/feedItem.js";
 import { parseIsoTimestamp } from "@vardkase/domain/isoTimestamp.js";
 import Ajv from "ajv";
 import { SourceError } from "../../SourceError.js";
@@ -74,4 +75,9 @@ export function reuseUnchangedPayload(previousPayload, payload) {
   return isDeepStrictEqual(previousPayload, payload)
     ? previousPayload
     : payload;
+}
+
+/** The `selectItems` of a topic in which every item can notify until it expires. */
+export function selectUnexpiredItems(payload, now) {
+  return payload.items.filter((item) => !isExpired(item, now));
 }

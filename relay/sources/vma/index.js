@@ -1,6 +1,8 @@
-import { isExpired } from "@vardkase/domain/feedItem.js";
 import { MINUTE_MS } from "@vardkase/domain/time.js";
-import { reuseUnchangedPayload } from "../shared/records.js";
+import {
+  reuseUnchangedPayload,
+  selectUnexpiredItems,
+} from "../shared/records.js";
 import { INITIAL_FEED_STATE, pollPortalFeed, pollSrFeed } from "./feeds.js";
 import {
   applyPortalFeed,
@@ -18,10 +20,6 @@ const INITIAL_STATE = {
   portal: INITIAL_FEED_STATE,
   srFailingSince: null,
 };
-
-function selectItems(payload, now) {
-  return payload.items.filter((item) => !isExpired(item, now));
-}
 
 function mergeStates({ newerState, olderState, now }) {
   const incidents = mergeIncidents(
@@ -85,7 +83,7 @@ export function createVmaSource({ config }) {
     name: "vma",
     intervalMs: config.vmaPollIntervalMs,
     getRetryDelayMs: () => config.vmaPollIntervalMs,
-    topic: { name: "vma", selectItems },
+    topic: { name: "vma", selectItems: selectUnexpiredItems },
     poll,
     mergeStates,
   };
