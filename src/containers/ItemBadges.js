@@ -9,8 +9,8 @@ import { useDataset } from "~/hooks/useDataset";
 import { useNow } from "~/hooks/useNow";
 import { getItemDatasetName, isWeatherMessage } from "~/lib/itemPresentation";
 
-/** The badges of an item, as siblings: its level or state, and the stale mark. */
-export default function ItemBadges({ item }) {
+/** Returns the badges of `item` as elements: its level or state, and the stale mark. */
+export function useItemBadges(item) {
   const { t } = useTranslation();
   const now = useNow();
   const dataset = useDataset(getItemDatasetName(item));
@@ -21,27 +21,47 @@ export default function ItemBadges({ item }) {
 
   const isPlanned = item.source === "traffic" && isUpcoming(item, now);
 
-  return (
-    <>
-      {item.level !== "none" && !isEnded && <LevelBadge level={item.level} />}
-      {isEnded && <Badge icon="check" label={t("common.badge.ended")} />}
-      {isWeatherMessage(item) && !isEnded && (
-        <Badge icon="information" label={t("common.badge.message")} />
-      )}
-      {item.kind === "accident" && isRoadClosed(item) && (
-        <Badge icon="minus-circle" label={t("traffic.kind.closure")} />
-      )}
-      {isPlanned && (
-        <Badge icon="calendar-clock" label={t("common.badge.planned")} />
-      )}
-      {isStale && (
-        <Badge
-          icon="history"
-          label={t("common.badge.stale")}
-          fill="offline"
-          color="onOffline"
-        />
-      )}
-    </>
-  );
+  return [
+    item.level !== "none" && !isEnded && (
+      <LevelBadge key="level" level={item.level} />
+    ),
+    isEnded && (
+      <Badge key="ended" icon="check" label={t("common.badge.ended")} />
+    ),
+    isWeatherMessage(item) && !isEnded && (
+      <Badge
+        key="message"
+        icon="information"
+        label={t("common.badge.message")}
+      />
+    ),
+    item.kind === "accident" && isRoadClosed(item) && (
+      <Badge
+        key="closure"
+        icon="minus-circle"
+        label={t("traffic.kind.closure")}
+      />
+    ),
+    isPlanned && (
+      <Badge
+        key="planned"
+        icon="calendar-clock"
+        label={t("common.badge.planned")}
+      />
+    ),
+    isStale && (
+      <Badge
+        key="stale"
+        icon="history"
+        label={t("common.badge.stale")}
+        fill="offline"
+        color="onOffline"
+      />
+    ),
+  ].filter(Boolean);
+}
+
+/** The badges of `item`, as siblings. */
+export default function ItemBadges({ item }) {
+  return useItemBadges(item);
 }

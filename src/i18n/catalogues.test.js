@@ -18,3 +18,7 @@ function listEntries(node, path = []) {
 test("Swedish and English have the same keys and placeholders", () => {
   expect(listEntries(en).sort()).toEqual(listEntries(sv).sort());
 });
+
+test("no phone number can break across lines", () => {
+  expect(JSON.stringify({ en, sv })).not.toMatch(/113 13|114 14/);
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Card from "~/components/Card";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
-import ItemBadges from "~/containers/ItemBadges";
+import { useItemBadges } from "~/containers/ItemBadges";
 import { useNow } from "~/hooks/useNow";
 import { formatValidity } from "~/i18n/format";
 import TrafficFacts from "./TrafficFacts";
@@ -29,6 +29,7 @@ function Body({ body, headings = [], language }) {
 export default function TextCard({ item, isRemoved }) {
   const { t, i18n } = useTranslation();
   const now = useNow();
+  const badges = useItemBadges(item);
   const { title, body } = getItemText(item, i18n.language);
   const isTranslated = i18n.language in item.translations;
   const textLanguage = isTranslated ? i18n.language : "sv";
@@ -36,9 +37,9 @@ export default function TextCard({ item, isRemoved }) {
 
   return (
     <Card contentStyle={styles.card}>
-      <View style={styles.badges}>
-        {!isRemoved && <ItemBadges item={item} />}
-      </View>
+      {!isRemoved && badges.length > 0 && (
+        <View style={styles.badges}>{badges}</View>
+      )}
       <Text
         isHeading
         selectable

@@ -12,7 +12,6 @@ import {
 } from "~/hooks/useActiveMunicipality";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useRuntime } from "~/hooks/useRuntime";
-import StepIllustration from "./StepIllustration";
 import StepLayout from "./StepLayout";
 import StepPoint from "./StepPoint";
 
@@ -56,7 +55,7 @@ export default function LocationStep({ progress, onComplete }) {
 
   return (
     <StepLayout
-      illustration={<StepIllustration icon="map-marker-radius-outline" />}
+      icon="map-marker-radius-outline"
       title={t("onboarding.location.title")}
       subtitle={t("onboarding.location.subtitle")}
       progress={progress}

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import { useRuntime } from "~/hooks/useRuntime";
-import StepIllustration from "./StepIllustration";
 import StepLayout from "./StepLayout";
 import StepPoint from "./StepPoint";
 
@@ -27,7 +26,7 @@ export default function NotificationStep({ progress, onComplete }) {
 
   return (
     <StepLayout
-      illustration={<StepIllustration icon="bell-ring-outline" />}
+      icon="bell-ring-outline"
       title={t("notifications.onboarding.title")}
       subtitle={t("notifications.onboarding.subtitle")}
       progress={progress}

@@ -1,13 +1,17 @@
 import { StyleSheet, View } from "react-native";
 import IconTile from "~/components/IconTile";
+import Logo from "~/components/Logo";
 
-export default function StepIllustration({ icon }) {
+/** `icon` on a disc, or the logo if there is no `icon`. */
+export default function StepIllustration({ icon, isCompact }) {
+  if (!icon) return <Logo size={isCompact ? 56 : 120} />;
+
   return (
-    <View style={styles.illustration}>
+    <View style={!isCompact && styles.spaced}>
       <IconTile
         isRound
         name={icon}
-        size={96}
+        size={isCompact ? 56 : 96}
         fill="headerTrack"
         color="onHeader"
       />
@@ -15,4 +19,4 @@ export default function StepIllustration({ icon }) {
   );
 }
 
-const styles = StyleSheet.create({ illustration: { marginBottom: 12 } });
+const styles = StyleSheet.create({ spaced: { marginBottom: 12 } });

@@ -1,14 +1,18 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Hero from "~/components/Hero";
 import Text from "~/components/Text";
 import { useBottomPadding } from "~/hooks/useBottomPadding";
+import { useHasLargeText } from "~/hooks/useHasLargeText";
 import { createThemedStyles } from "~/theme";
+import StepIllustration from "./StepIllustration";
+
+const MIN_REGULAR_HEIGHT = 700;
 
 /** One step of Onboarding: an illustration and title, `children`, and its `actions` at the bottom. */
 export default function StepLayout({
-  illustration,
+  icon,
   title,
   subtitle,
   progress,
@@ -17,18 +21,41 @@ export default function StepLayout({
 }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const paddingBottom = useBottomPadding() + 8;
+  const hasLargeText = useHasLargeText();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const paddingBottom = useBottomPadding() + (isCompact ? 0 : 8);
   const styles = useStyles();
   const { stepIndex, stepCount } = progress;
+
+  // Pinned, so that the main button is always visible. With large text it would cover the content.
+  const footer = (
+    <View style={[styles.footer, { paddingBottom }]}>
+      <View
+        accessible
+        accessibilityRole="progressbar"
+        aria-label={t("onboarding.step", {
+          number: stepIndex + 1,
+          total: stepCount,
+        })}
+        style={styles.dots}
+      >
+        {Array.from({ length: stepCount }, (_, index) => (
+          <View
+            key={index}
+            style={[styles.dot, index === stepIndex && styles.currentDot]}
+          />
+        ))}
+      </View>
+      {actions}
+    </View>
+  );
 
   return (
     <View style={styles.screen}>
       <View style={[styles.statusBar, { height: top }]} />
-      <ScrollView
-        contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
-      >
-        <Hero style={styles.hero}>
-          {illustration}
+      <ScrollView contentContainerStyle={styles.scrollContent}>
+        <Hero style={[styles.hero, isCompact && styles.compactHero]}>
+          <StepIllustration icon={icon} isCompact={isCompact} />
           <Text
             isHeading
             variant="display"
@@ -42,26 +69,9 @@ export default function StepLayout({
           </Text>
         </Hero>
         <View style={styles.body}>{children}</View>
-        <View style={styles.footer}>
-          <View
-            accessible
-            accessibilityRole="progressbar"
-            aria-label={t("onboarding.step", {
-              number: stepIndex + 1,
-              total: stepCount,
-            })}
-            style={styles.dots}
-          >
-            {Array.from({ length: stepCount }, (_, index) => (
-              <View
-                key={index}
-                style={[styles.dot, index === stepIndex && styles.currentDot]}
-              />
-            ))}
-          </View>
-          {actions}
-        </View>
+        {hasLargeText && footer}
       </ScrollView>
+      {!hasLargeText && footer}
     </View>
   );
 }
@@ -71,9 +81,16 @@ const useStyles = createThemedStyles((colors) => ({
   statusBar: { backgroundColor: colors.header },
   scrollContent: { flexGrow: 1 },
   hero: { alignItems: "center", gap: 4, paddingTop: 36, paddingBottom: 24 },
+  compactHero: { paddingTop: 8, paddingBottom: 0 },
   centered: { textAlign: "center", alignSelf: "stretch" },
-  body: { flexGrow: 1, gap: 20, padding: 24, paddingTop: 16 },
-  footer: { gap: 8, paddingHorizontal: 24 },
+  body: {
+    flexGrow: 1,
+    gap: 20,
+    paddingHorizontal: 24,
+    paddingTop: 16,
+    paddingBottom: 12,
+  },
+  footer: { gap: 8, paddingHorizontal: 24, paddingTop: 12 },
   dots: {
     flexDirection: "row",
     justifyContent: "center",

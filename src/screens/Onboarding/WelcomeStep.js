@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
-import Logo from "~/components/Logo";
 import StepLayout from "./StepLayout";
 import StepPoint from "./StepPoint";
 
@@ -14,7 +13,6 @@ export default function WelcomeStep({ progress, onComplete }) {
   const { t } = useTranslation();
   return (
     <StepLayout
-      illustration={<Logo size={120} />}
       title={t("common.appName")}
       subtitle={t("onboarding.welcome.tagline")}
       progress={progress}
