@@ -1,7 +1,6 @@
-import { act } from "@testing-library/react-native";
 import { endVmaItem } from "@vardkase/domain/vma.js";
 import { createVma, getIsoTime } from "./fixtures";
-import { advanceTime } from "./startRuntime";
+import { advanceTime, runAction } from "./startRuntime";
 
 export const NACKA = "0182";
 
@@ -31,8 +30,7 @@ export function getDisplayedTitles(services) {
 }
 
 export async function setForeground(services, isForeground) {
-  act(() => services.appState.setForeground(isForeground));
-  await advanceTime();
+  await runAction(() => services.appState.setForeground(isForeground));
 }
 
 /** Leaves the app, sets `fields` on the fake `service`, as in the system settings, and returns. */

@@ -7,14 +7,14 @@ import Icon from "./Icon";
 const HIT_SLOP = { top: 6, bottom: 6 };
 
 /** A scrolling row of chips. `options` is `{ value, label, icon }[]`. */
-export default function ChipRow({ options, selectedValues, onSelect, style }) {
+export default function ChipRow({ options, selectedValues, onSelect }) {
   const styles = useStyles();
 
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={[styles.row, style]}
+      style={styles.row}
       contentContainerStyle={styles.content}
     >
       {options.map(({ value, label, icon }) => {
@@ -40,7 +40,7 @@ export default function ChipRow({ options, selectedValues, onSelect, style }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexGrow: 0, flexShrink: 0 },
+  row: { flexGrow: 0, flexShrink: 0, marginTop: 6 },
   content: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 6 },
   chip: {
     borderRadius: 28,

@@ -1,21 +1,15 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CARD_GAP, createThemedStyles } from "~/theme";
 import Card from "./Card";
+import LoadingView from "./LoadingView";
 
 const LINE_WIDTHS = ["35%", "85%", "55%"];
 
 /** Stands in for `cardCount` cards while they load. */
 export default function Skeleton({ cardCount = 4 }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View
-      accessible
-      accessibilityRole="progressbar"
-      aria-label={t("common.loading")}
-      style={styles.list}
-    >
+    <LoadingView style={styles.list}>
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} contentStyle={styles.card}>
           {LINE_WIDTHS.map((width) => (
@@ -23,7 +17,7 @@ export default function Skeleton({ cardCount = 4 }) {
           ))}
         </Card>
       ))}
-    </View>
+    </LoadingView>
   );
 }
 

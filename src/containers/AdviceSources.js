@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import ListNote from "~/components/ListNote";
 import RowCard from "~/components/RowCard";
 import SectionTitle from "~/components/SectionTitle";
-import Text from "~/components/Text";
 import { CONTENT_VERSION, getSourceUrl } from "~/preparedness/sources";
 import LinkRow from "./LinkRow";
 
@@ -21,11 +20,9 @@ export default function AdviceSources({ sourceIds }) {
           />
         ))}
       </RowCard>
-      <Text variant="secondary" style={styles.disclaimer}>
+      <ListNote>
         {t("prepare.sources.disclaimer", { version: CONTENT_VERSION })}
-      </Text>
+      </ListNote>
     </>
   );
 }
-
-const styles = StyleSheet.create({ disclaimer: { marginHorizontal: 4 } });

@@ -9,14 +9,8 @@ import { useLiveRegion } from "~/hooks/useLiveRegion";
 import { useNow } from "~/hooks/useNow";
 import { useUpdatedAt } from "~/hooks/useUpdatedAt";
 import { formatTime } from "~/i18n/format";
+import { ICON_BY_FAILURE } from "~/lib/failureIcons";
 import { createThemedStyles } from "~/theme";
-
-const ICON_BY_STATE = {
-  offline: "cloud-off-outline",
-  relay: "server-network-off",
-  source: "alert-circle-outline",
-  notConfigured: "alert-circle-outline",
-};
 
 /** The grey bar that says why the datasets `names` are not current. Renders nothing when they are. */
 export default function ConnectionBar({ names }) {
@@ -33,7 +27,7 @@ export default function ConnectionBar({ names }) {
   );
   const isFocused = useIsFocused();
   const message =
-    ICON_BY_STATE[state] &&
+    ICON_BY_FAILURE[state] &&
     t(`common.connection.${state}`, {
       context: updatedAt === null ? "noData" : undefined,
       time: updatedAt && formatTime(updatedAt, now, t),
@@ -49,7 +43,7 @@ export default function ConnectionBar({ names }) {
       aria-live="polite"
       style={styles.bar}
     >
-      <Icon name={ICON_BY_STATE[state]} size={20} color="onOffline" />
+      <Icon name={ICON_BY_FAILURE[state]} size={20} color="onOffline" />
       <Text variant="label" color="onOffline" style={styles.message}>
         {message}
       </Text>

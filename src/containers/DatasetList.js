@@ -1,20 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import CardBoundary from "~/components/CardBoundary";
+import CardList from "~/components/CardList";
+import ListNote from "~/components/ListNote";
 import SectionTitle from "~/components/SectionTitle";
-import Text from "~/components/Text";
-import { useBottomPadding } from "~/hooks/useBottomPadding";
 import { useNow } from "~/hooks/useNow";
 import { useUpdatedAt } from "~/hooks/useUpdatedAt";
 import { formatTime } from "~/i18n/format";
-import { CARD_GAP, SCREEN_PADDING } from "~/theme";
+import { CARD_GAP } from "~/theme";
 import ConnectionBar from "./ConnectionBar";
 import DatasetPlaceholder from "./DatasetPlaceholder";
 import PullToRefresh from "./PullToRefresh";
-
-// By default FlashList holds the scroll position, which would leave a new warning above the screen.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 const getRowKey = (row) => row.heading ?? row.item.incidentId;
 const getRowType = (row) => (row.heading ? "heading" : "item");
@@ -36,7 +32,6 @@ export default function DatasetList({
   const { t } = useTranslation();
   const now = useNow();
   const updatedAt = useUpdatedAt(names);
-  const paddingBottom = useBottomPadding();
 
   function renderItem({ item: row }) {
     return (
@@ -51,24 +46,19 @@ export default function DatasetList({
   }
 
   return (
-    <FlashList
+    <CardList
       data={rows}
       keyExtractor={getRowKey}
       getItemType={getRowType}
       renderItem={renderItem}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-      contentContainerStyle={{
-        paddingHorizontal: SCREEN_PADDING,
-        paddingBottom,
-      }}
       refreshControl={<PullToRefresh names={names} />}
       ListHeaderComponent={
         <View style={styles.header}>
           {rows.length > 0 && <ConnectionBar names={names} />}
           {updatedAt !== null && (
-            <Text variant="secondary" style={styles.stamp}>
+            <ListNote>
               {t("common.updated", { time: formatTime(updatedAt, now, t) })}
-            </Text>
+            </ListNote>
           )}
           {header}
         </View>
@@ -85,6 +75,5 @@ export default function DatasetList({
 
 const styles = StyleSheet.create({
   header: { gap: 8, paddingVertical: 8 },
-  stamp: { marginHorizontal: 4 },
   row: { paddingBottom: CARD_GAP },
 });

@@ -5,14 +5,9 @@ import StateMessage from "~/components/StateMessage";
 import { useDatasetState } from "~/hooks/useDatasetState";
 import { useRefresh } from "~/hooks/useRefresh";
 import { useWarningFreshness } from "~/hooks/useWarningStatus";
+import { ICON_BY_FAILURE } from "~/lib/failureIcons";
 
-const ICON_BY_STATE = {
-  offline: "cloud-off-outline",
-  relay: "server-network-off",
-  source: "cloud-alert-outline",
-  notConfigured: "cloud-alert-outline",
-  unknown: "help",
-};
+const ICON_BY_STATE = { ...ICON_BY_FAILURE, unknown: "help" };
 
 /**
  * What a list over the datasets `names` shows instead of rows. `children`, its empty state,

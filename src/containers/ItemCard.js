@@ -8,14 +8,13 @@ import { useNow } from "~/hooks/useNow";
 import { useOpenItem } from "~/hooks/useOpenItem";
 import { formatArea, formatTime, formatValidity } from "~/i18n/format";
 import { getItemIcon, getItemSourceName } from "~/lib/itemPresentation";
-import ItemBadges from "./ItemBadges";
+import ItemFactLine from "./ItemFactLine";
 
 /** One FeedItem in a list: source, time, title, level and area. Opens Item detail. */
 export default function ItemCard({ item }) {
   const { t, i18n } = useTranslation();
   const now = useNow();
   const openItem = useOpenItem();
-  const area = formatArea(item, t);
   const validity = item.kind === "warning" && formatValidity(item, now, t);
 
   return (
@@ -35,14 +34,7 @@ export default function ItemCard({ item }) {
         <Text variant="secondary">{formatTime(item.updatedAt, now, t)}</Text>
       </View>
       <Text variant="cardTitle">{getItemText(item, i18n.language).title}</Text>
-      <View style={styles.facts}>
-        <ItemBadges item={item} />
-        {area !== "" && (
-          <Text variant="secondary" numberOfLines={2} style={styles.shrinking}>
-            {area}
-          </Text>
-        )}
-      </View>
+      <ItemFactLine item={item} text={formatArea(item, t)} numberOfLines={2} />
       {validity && <Text variant="secondary">{validity}</Text>}
     </Card>
   );
@@ -61,13 +53,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 6,
     maxWidth: "100%",
-  },
-  facts: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: 8,
-    rowGap: 4,
   },
   shrinking: { flexShrink: 1 },
 });

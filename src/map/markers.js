@@ -2,6 +2,7 @@ import { boundaries } from "~/location/boundaries";
 import { clusterPoints } from "./clusters";
 import { getItemPosition } from "./itemGeometry";
 import { CLUSTER_SIZE, PIN_TYPE_BY_LAYER, PIN_TYPES } from "./pins";
+import { isFeedItem } from "./pointSets";
 import {
   addOverscan,
   createProjection,
@@ -45,7 +46,7 @@ function getPinType({ kind = "shelter", source }) {
 /** Returns the marker of one FeedItem or Shelter, at its own position. */
 export function createMemberMarker(member) {
   const type = getPinType(member);
-  const [lon, lat] = member.kind
+  const [lon, lat] = isFeedItem(member)
     ? getItemPosition(member)
     : [member.lon, member.lat];
   const { layer } = PIN_TYPES[type];

@@ -4,6 +4,10 @@ import { getItemPosition, isPointItem } from "./itemGeometry";
 // A point set is the pins of one layer: `{ layer, coords, getMember(index) }`, where `coords` is
 // `[lon, lat, lon, lat, ...]`. A member is a FeedItem or a Shelter.
 
+export function isFeedItem(member) {
+  return "kind" in member;
+}
+
 export function createItemPointSet(layer, items) {
   const pointItems = items.filter(isPointItem);
   const coords = new Float64Array(2 * pointItems.length);

@@ -1,20 +1,14 @@
 import { getForecastDates } from "@vardkase/domain/fireRisk.js";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import LoadingView from "~/components/LoadingView";
 import { useNow } from "~/hooks/useNow";
 import { CARD_RADIUS, createThemedStyles } from "~/theme";
 
 export default function ForecastSkeleton() {
-  const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
   return (
-    <View
-      accessible
-      accessibilityRole="progressbar"
-      aria-label={t("common.loading")}
-      style={styles.skeleton}
-    >
+    <LoadingView style={styles.skeleton}>
       <View style={[styles.block, styles.notice]} />
       {getForecastDates(now).map((date) => (
         <View key={date} style={styles.row}>
@@ -23,7 +17,7 @@ export default function ForecastSkeleton() {
           <View style={[styles.block, styles.label]} />
         </View>
       ))}
-    </View>
+    </LoadingView>
   );
 }
 

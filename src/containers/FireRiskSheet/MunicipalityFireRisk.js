@@ -5,6 +5,7 @@ import Text from "~/components/Text";
 import ConnectionBar from "~/containers/ConnectionBar";
 import { useDatasetState } from "~/hooks/useDatasetState";
 import { useFireRisk } from "~/hooks/useFireRisk";
+import { ICON_BY_FAILURE } from "~/lib/failureIcons";
 import BurnBanNotice from "./BurnBanNotice";
 import Forecast from "./Forecast";
 import ForecastSkeleton from "./ForecastSkeleton";
@@ -17,7 +18,7 @@ function UnavailableForecast({ reason, onRetry }) {
   return (
     <>
       <Notice
-        icon={isOffline ? "cloud-off-outline" : "cloud-alert-outline"}
+        icon={ICON_BY_FAILURE[reason]}
         title={t(`common.unavailable.${reason}.title`)}
         text={t(`common.unavailable.${reason}.text`)}
       />

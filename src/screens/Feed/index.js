@@ -1,7 +1,6 @@
 import { getCounty } from "@vardkase/domain/municipalities.js";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import ChipRow from "~/components/ChipRow";
 import OptionDropdown from "~/components/OptionDropdown";
 import Screen from "~/components/Screen";
@@ -67,7 +66,6 @@ export default function Feed() {
           label: t(`feed.filter.${value}`),
         }))}
         selectedValues={[filter]}
-        style={styles.chips}
         onSelect={setFilter}
       />
       <DatasetList
@@ -90,5 +88,3 @@ export default function Feed() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ chips: { marginTop: 6 } });

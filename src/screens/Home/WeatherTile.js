@@ -26,7 +26,7 @@ export default function WeatherTile() {
   function getNote() {
     if (failure === "source") return t("common.sourceUnavailable");
     if (levels.length > 0) return null;
-    if (municipalityCode === null) return t("home.weather.noMunicipality");
+    if (municipalityCode === null) return t("feed.showCountry");
     if (freshness === "loading") return t("common.loading");
     if (freshness === "unknown")
       return t(payload ? "home.weather.lastKnownNone" : "common.noData");

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import ListNote from "~/components/ListNote";
 import Notice from "~/components/Notice";
 import Screen from "~/components/Screen";
 import ScrollContent from "~/components/ScrollContent";
-import Text from "~/components/Text";
 import AdviceSources from "~/containers/AdviceSources";
 import { PHONE_NUMBERS } from "~/preparedness/phoneNumbers";
 import NumberCard from "./NumberCard";
@@ -16,9 +15,7 @@ export default function ImportantNumbers() {
         {PHONE_NUMBERS.map((phoneNumber) => (
           <NumberCard key={phoneNumber.id} {...phoneNumber} />
         ))}
-        <Text variant="secondary" style={styles.note}>
-          {t("prepare.numbers.dialNote")}
-        </Text>
+        <ListNote>{t("prepare.numbers.dialNote")}</ListNote>
         <Notice
           icon="message-text-outline"
           title={t("prepare.numbers.sms.title")}
@@ -29,5 +26,3 @@ export default function ImportantNumbers() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ note: { marginHorizontal: 4 } });

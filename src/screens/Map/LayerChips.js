@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import ChipRow from "~/components/ChipRow";
 import { LAYERS } from "~/map/layers";
 
@@ -13,10 +12,7 @@ export default function LayerChips({ layers, onToggle }) {
         icon,
       }))}
       selectedValues={Object.keys(layers).filter((name) => layers[name])}
-      style={styles.row}
       onSelect={onToggle}
     />
   );
 }
-
-const styles = StyleSheet.create({ row: { marginTop: 6 } });

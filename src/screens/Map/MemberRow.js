@@ -6,6 +6,7 @@ import { useOpenItem } from "~/hooks/useOpenItem";
 import { formatArea } from "~/i18n/format";
 import { formatShelterAddress } from "~/i18n/formatShelter";
 import { getItemIcon } from "~/lib/itemPresentation";
+import { isFeedItem } from "~/map/pointSets";
 import ItemFacts from "./ItemFacts";
 import { formatMemberDistance } from "./formatMemberDistance";
 
@@ -19,7 +20,7 @@ export default function MemberRow({
   const { t, i18n } = useTranslation();
   const openItem = useOpenItem();
 
-  if (!member.kind) {
+  if (!isFeedItem(member)) {
     return (
       <ListRow
         icon="shield-home"

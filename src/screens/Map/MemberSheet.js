@@ -10,6 +10,7 @@ import { useOpenItem } from "~/hooks/useOpenItem";
 import { formatArea, joinFacts } from "~/i18n/format";
 import { formatShelterAddress, formatShelterFacts } from "~/i18n/formatShelter";
 import { getItemIcon } from "~/lib/itemPresentation";
+import { isFeedItem } from "~/map/pointSets";
 import ItemFacts from "./ItemFacts";
 import { formatMemberDistance } from "./formatMemberDistance";
 
@@ -71,7 +72,7 @@ function ShelterSheet({ shelter, position, onDismiss }) {
 
 /** The sheet of one FeedItem, which leads to Item detail, or of one Shelter, which leads to Directions. */
 export default function MemberSheet({ member, ...props }) {
-  return member.kind ? (
+  return isFeedItem(member) ? (
     <ItemSheet item={member} {...props} />
   ) : (
     <ShelterSheet shelter={member} {...props} />

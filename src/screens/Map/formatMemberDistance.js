@@ -1,9 +1,10 @@
 import { getDistanceMeters } from "@vardkase/domain/shelters/nearest.js";
 import { formatDistance } from "~/i18n/format";
 import { getTrafficDistanceMeters } from "~/lib/getTrafficDistanceMeters";
+import { isFeedItem } from "~/map/pointSets";
 
 function getMemberDistanceMeters(member, position) {
-  if (!member.kind) return getDistanceMeters(position, member);
+  if (!isFeedItem(member)) return getDistanceMeters(position, member);
   return member.source === "traffic"
     ? getTrafficDistanceMeters(member, position)
     : null;

@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import HeaderActions from "~/components/HeaderActions";
 import IconButton from "~/components/IconButton";
 import Screen from "~/components/Screen";
 import SheetModal from "~/components/SheetModal";
@@ -15,6 +16,7 @@ import {
 import { isPointItem } from "~/map/itemGeometry";
 import { findLandMunicipalityCode } from "~/map/land";
 import { createOverlays } from "~/map/overlays";
+import { isFeedItem } from "~/map/pointSets";
 import BottomBar from "./BottomBar";
 import LayerChips from "./LayerChips";
 import LegendSheet from "./LegendSheet";
@@ -33,7 +35,7 @@ import { useVisiblePosition } from "./useVisiblePosition";
 const NO_SELECTION = {};
 
 function createSelection(member) {
-  return member.kind
+  return isFeedItem(member)
     ? { datasetName: getItemDatasetName(member), incidentId: member.incidentId }
     : { shelterId: member.id };
 }
@@ -143,7 +145,7 @@ export default function MapScreen() {
   const sheetElement = sheet && sheetRenderers[sheet.type](sheet);
 
   const actions = (
-    <View style={styles.actions}>
+    <HeaderActions>
       <IconButton
         icon="format-list-bulleted"
         label={t("map.list.open")}
@@ -156,7 +158,7 @@ export default function MapScreen() {
         color="onHeader"
         onPress={() => setSheet({ type: "legend" })}
       />
-    </View>
+    </HeaderActions>
   );
 
   return (
@@ -198,7 +200,6 @@ export default function MapScreen() {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row" },
   map: { flex: 1, overflow: "hidden" },
   controls: { position: "absolute", inset: 0, pointerEvents: "box-none" },
 });

@@ -1,6 +1,6 @@
-import { useEffect, useState } from "react";
-import { BackHandler } from "react-native";
+import { useState } from "react";
 import { useAppStore } from "~/hooks/useAppStore";
+import { useBackButton } from "~/hooks/useBackButton";
 import LocationStep from "./LocationStep";
 import NotificationStep from "./NotificationStep";
 import WelcomeStep from "./WelcomeStep";
@@ -12,17 +12,7 @@ export default function Onboarding() {
   const updateSettings = useAppStore("settings", (settings) => settings.update);
   const Step = STEPS[stepIndex];
 
-  useEffect(() => {
-    if (stepIndex === 0) return undefined;
-    const subscription = BackHandler.addEventListener(
-      "hardwareBackPress",
-      () => {
-        setStepIndex(stepIndex - 1);
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [stepIndex]);
+  useBackButton(stepIndex === 0 ? null : () => setStepIndex(stepIndex - 1));
 
   function completeStep() {
     if (stepIndex === STEPS.length - 1) updateSettings({ onboarded: true });

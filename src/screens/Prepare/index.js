@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import HeaderActions from "~/components/HeaderActions";
 import IconButton from "~/components/IconButton";
 import ListRow from "~/components/ListRow";
 import RowCard from "~/components/RowCard";
@@ -27,7 +27,7 @@ export default function Prepare({ navigation }) {
 
   // The checklists fill the first screen, and these two are needed in a hurry.
   const actions = (
-    <View style={styles.actions}>
+    <HeaderActions>
       <IconButton
         icon="bullhorn-outline"
         label={t("signals.title")}
@@ -40,7 +40,7 @@ export default function Prepare({ navigation }) {
         color="onHeader"
         onPress={() => navigation.navigate("ImportantNumbers")}
       />
-    </View>
+    </HeaderActions>
   );
 
   return (
@@ -72,5 +72,3 @@ export default function Prepare({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ actions: { flexDirection: "row" } });

@@ -5,14 +5,13 @@ import Text from "~/components/Text";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useLinks } from "~/hooks/useLinks";
 import { useRuntime } from "~/hooks/useRuntime";
+import { ICON_BY_FAILURE } from "~/lib/failureIcons";
 
 const ICON_BY_TYPE = {
   denied: "cellphone-cog",
   undetermined: "bell-plus-outline",
   subscriptions: "toggle-switch-off-outline",
-  offline: "cloud-off-outline",
-  relay: "server-network-off",
-  source: "cloud-alert-outline",
+  ...ICON_BY_FAILURE,
   municipality: "map-marker-question-outline",
   channel: "bell-cancel-outline",
   socket: "lan-disconnect",

@@ -1,14 +1,14 @@
-import { useFocusEffect } from "@react-navigation/native";
 import {
   createSearchIndex,
   parseSearchTerms,
   searchShelters,
 } from "@vardkase/domain/shelters/search.js";
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, KeyboardAvoidingView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import SearchField from "~/components/SearchField";
 import StateMessage from "~/components/StateMessage";
+import { useBackButton } from "~/hooks/useBackButton";
 import { SCREEN_PADDING } from "~/theme";
 import ShelterList from "./ShelterList";
 
@@ -18,22 +18,6 @@ function getGroupTitle({ isLocal, isStreetOnly }, municipality, t) {
   return t(`shelters.search.${titles}.${isLocal ? "local" : otherScope}`, {
     name: municipality?.name,
   });
-}
-
-/** Makes Android's back button call `onBack` instead of leaving the tab. */
-function useBackButton(onBack) {
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        "hardwareBackPress",
-        () => {
-          onBack();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onBack]),
-  );
 }
 
 /** Address search over the whole register, on the device. */

@@ -1,16 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import { getDistanceMeters } from "@vardkase/domain/shelters/nearest.js";
 import { getShelter } from "@vardkase/domain/shelters/register.js";
 import { useMemo, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import CardList from "~/components/CardList";
 import SectionTitle from "~/components/SectionTitle";
-import { useBottomPadding } from "~/hooks/useBottomPadding";
 import { CARD_GAP, SCREEN_PADDING } from "~/theme";
 import ShelterRow from "./ShelterRow";
 import ShelterSheet from "./ShelterSheet";
-
-// By default FlashList holds on to a visible row, which would scroll the list as the user walks.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 // An entry is a section's title, or a row index. A Shelter is made only for a row on screen.
 const isTitle = (entry) => typeof entry === "string";
@@ -30,7 +26,6 @@ export default function ShelterList({
   footer,
   ...listProps
 }) {
-  const paddingBottom = useBottomPadding();
   const [selectedShelter, setSelectedShelter] = useState(null);
   const entries = useMemo(
     () =>
@@ -68,18 +63,13 @@ export default function ShelterList({
 
   return (
     <>
-      <FlashList
+      <CardList
         data={entries}
         keyExtractor={String}
         getItemType={getEntryType}
         renderItem={renderItem}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          paddingHorizontal: SCREEN_PADDING,
-          paddingBottom,
-        }}
         ListHeaderComponent={
           header && <View style={styles.cards}>{header}</View>
         }

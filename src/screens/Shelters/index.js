@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import DropdownButton from "~/components/DropdownButton";
+import HeaderActions from "~/components/HeaderActions";
 import IconButton from "~/components/IconButton";
 import Screen from "~/components/Screen";
 import MunicipalityPicker from "~/containers/MunicipalityPicker";
@@ -67,7 +68,7 @@ export default function Shelters() {
   }
 
   const actions = register && (
-    <View style={styles.actions}>
+    <HeaderActions>
       {!origin.position && origin.municipality && (
         <DropdownButton
           label={origin.municipality.name}
@@ -82,7 +83,7 @@ export default function Shelters() {
         label={t("shelters.search.open")}
         onPress={() => setIsSearching(true)}
       />
-    </View>
+    </HeaderActions>
   );
 
   return (
@@ -104,11 +105,5 @@ export default function Shelters() {
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    maxWidth: "100%",
-    marginLeft: "auto",
-    flexDirection: "row",
-    alignItems: "center",
-  },
   dropdown: { flexShrink: 1 },
 });

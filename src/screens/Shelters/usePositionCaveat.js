@@ -7,10 +7,10 @@ const MAX_PRECISE_ACCURACY_METERS = 100;
 /** Returns why distances from `position` may be wrong: "off", "old", "approximate", or null. */
 export function usePositionCaveat(position) {
   const isOff = useAppStore("location", ({ status }) => status === "off");
-  // The position is stamped by the phone's clock, which the clock store's `now` may differ from.
+  // position.at is on the device's clock.
   const isOld = useAppStore(
     "clock",
-    () => Date.now() - position.at > MAX_CURRENT_AGE_MS,
+    ({ deviceNow }) => deviceNow - position.at > MAX_CURRENT_AGE_MS,
   );
   if (isOff) return "off";
   if (isOld) return "old";

@@ -1,7 +1,6 @@
 import { TRAFFIC_RADII_KM } from "@vardkase/domain/traffic.js";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import ChipRow from "~/components/ChipRow";
 import ListNote from "~/components/ListNote";
 import OptionDropdown from "~/components/OptionDropdown";
@@ -84,7 +83,6 @@ export default function TrafficList() {
           label: getFilterLabel(value),
         }))}
         selectedValues={[filter]}
-        style={styles.chips}
         onSelect={setFilter}
       />
       <DatasetList
@@ -105,5 +103,3 @@ export default function TrafficList() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ chips: { marginTop: 6 } });

@@ -4,7 +4,6 @@ import {
 } from "@vardkase/domain/feedItem.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import Button from "~/components/Button";
 import ChipRow from "~/components/ChipRow";
 import Screen from "~/components/Screen";
@@ -37,7 +36,6 @@ export default function WeatherWarnings() {
             { value: "country", label: t("common.area.country") },
           ]}
           selectedValues={[scope]}
-          style={styles.chips}
           onSelect={setScope}
         />
       )}
@@ -69,5 +67,3 @@ export default function WeatherWarnings() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ chips: { marginTop: 6 } });
