@@ -9,7 +9,7 @@ export default function Root() {
   const { ready, datasets, services } = useRuntime();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const [isStateLoaded, setIsStateLoaded] = useState(false);
-  // Warnings in the system font are better than none.
+  // If the fonts fail to load, the app renders in the system font.
   const isReady = isStateLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {

@@ -17,7 +17,7 @@ function Fallback({ resetError }) {
   );
 }
 
-/** Confines a rendering error to `children`, so that the rest of the screen stands. */
+/** Confines a rendering error to `children`, so that the rest of the screen still renders. */
 export default function CardBoundary({ children }) {
   return <ErrorBoundary FallbackComponent={Fallback}>{children}</ErrorBoundary>;
 }

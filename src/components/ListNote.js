@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import Icon from "./Icon";
 import Text from "./Text";
 
-/** A line of small print above or below the cards of a list. */
+/** A line of secondary text above or below the cards of a list. */
 export default function ListNote({ icon, children }) {
   return (
     <View style={styles.note}>

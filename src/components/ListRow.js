@@ -7,7 +7,7 @@ import Text from "./Text";
 
 /**
  * A row of a flush Card: icon, title, description and `children`, then `trailing`,
- * which defaults to a chevron on a row with `onPress`. The icon gives way to large text.
+ * which defaults to a chevron on a row with `onPress`. The icon is hidden when the text is large.
  */
 export default function ListRow({
   icon,

@@ -5,7 +5,7 @@ import LoadingView from "./LoadingView";
 
 const LINE_WIDTHS = ["35%", "85%", "55%"];
 
-/** Stands in for `cardCount` cards while they load. */
+/** A placeholder for `cardCount` cards while they load. */
 export default function Skeleton({ cardCount = 4 }) {
   const styles = useStyles();
   return (

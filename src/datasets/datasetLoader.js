@@ -17,7 +17,7 @@ export function createDatasetLoader({ services, stores }, name) {
   let refreshPromise = null;
 
   const getDataset = () => stores.datasets.getState()[name];
-  const update = (changes) =>
+  const updateDataset = (changes) =>
     stores.datasets.getState().updateDataset(name, changes);
   const parseText = (text) => definition.parsePayload(JSON.parse(text));
 
@@ -34,7 +34,7 @@ export function createDatasetLoader({ services, stores }, name) {
     if (metadata === null) return;
     const payload = definition.isLarge ? null : await readCachedPayload();
     if (definition.isLarge || payload !== null)
-      update({ ...metadata, payload });
+      updateDataset({ ...metadata, payload });
   }
 
   function restore() {
@@ -50,24 +50,24 @@ export function createDatasetLoader({ services, stores }, name) {
     const payload = await readCachedPayload();
     // A download may have finished during the read.
     if (getDataset().payload === null)
-      update(payload === null ? EMPTY_DATASET : { payload });
+      updateDataset(payload === null ? EMPTY_DATASET : { payload });
   }
 
   /** Stores a reply or a snapshot. `content` is `{ payload, text }`, or null if unchanged. */
   async function acceptData({ sourceStatus, ...replyMetadata }, content) {
     const metadata = { ...replyMetadata, receivedAt: Date.now() };
-    update({
+    updateDataset({
       ...metadata,
       ...(content && { payload: content.payload }),
       isConfirmed: true,
       failure: sourceStatus === "error" ? "source" : null,
     });
-    update({ isSaved: await cache.save(metadata, content?.text) });
+    updateDataset({ isSaved: await cache.save(metadata, content?.text) });
   }
 
   function reportProgress(fraction) {
     const progress = Math.floor(fraction * 100) / 100;
-    if (progress !== getDataset().progress) update({ progress });
+    if (progress !== getDataset().progress) updateDataset({ progress });
   }
 
   async function requestDataset(etag) {
@@ -79,22 +79,22 @@ export function createDatasetLoader({ services, stores }, name) {
       onProgress: isLarge ? reportProgress : null,
     });
     await Promise.allSettled([request]);
-    // Only a suspension outlasts the timeout. A reply from before it would pass for a fresh one.
+    // Only a suspended app exceeds the deadline. A reply from before the suspension would be stamped as fresh.
     return Date.now() > deadline ? requestDataset(etag) : request;
   }
 
-  async function download() {
+  async function downloadDataset() {
     const { etag } = getDataset();
     const { metadata, text, unavailableStatus } = await requestDataset(etag);
     if (unavailableStatus) {
       const isConfigured = unavailableStatus !== "notConfigured";
-      update({ failure: isConfigured ? "source" : "notConfigured" });
+      updateDataset({ failure: isConfigured ? "source" : "notConfigured" });
       return;
     }
     // A push during the request can replace the payload that a 304 refers to.
-    if (text === null && getDataset().etag !== etag) return download();
+    if (text === null && getDataset().etag !== etag) return downloadDataset();
     if (isOlderThanDataset(metadata, getDataset())) {
-      if (getDataset().failure === "relay") update({ failure: null });
+      if (getDataset().failure === "relay") updateDataset({ failure: null });
       return;
     }
     await acceptData(
@@ -106,11 +106,11 @@ export function createDatasetLoader({ services, stores }, name) {
   async function refreshFromRelay() {
     await restore();
     try {
-      await download();
+      await downloadDataset();
     } catch {
-      update({ failure: "relay" });
+      updateDataset({ failure: "relay" });
     }
-    update({ isSettled: true, progress: null });
+    updateDataset({ isSettled: true, progress: null });
     refreshPromise = null;
   }
 

@@ -19,7 +19,7 @@ export function pollDatasets({ stores, loaders }) {
     if (!isStopped)
       timers.set(
         name,
-        setTimeout(() => poll(name), delayMs),
+        setTimeout(() => pollDataset(name), delayMs),
       );
   }
 
@@ -39,7 +39,7 @@ export function pollDatasets({ stores, loaders }) {
     return failure === "relay" ? backoffMs : Math.min(backoffMs, intervalMs);
   }
 
-  async function poll(name) {
+  async function pollDataset(name) {
     await loaders[name].refresh();
     schedulePoll(name, getNextDelayMs(name));
   }
@@ -59,7 +59,7 @@ export function pollDatasets({ stores, loaders }) {
       stores.datasets.getState().updateDataset(name, { isSettled: true });
       schedulePoll(name, intervalMs - elapsedMs);
     } else {
-      await poll(name);
+      await pollDataset(name);
     }
   }
 
@@ -77,7 +77,7 @@ export function pollDatasets({ stores, loaders }) {
   const unsubscribeDatasets = stores.datasets.subscribe((state, previous) => {
     const isEmptied = (name) =>
       state[name].receivedAt === null && previous[name].receivedAt !== null;
-    DATASET_NAMES.filter(isEmptied).forEach(poll);
+    DATASET_NAMES.filter(isEmptied).forEach(pollDataset);
   });
   const unsubscribeDevice = stores.device.subscribe((device, previous) => {
     if (device.isOnline && !previous.isOnline) resumeInStages();

@@ -10,8 +10,8 @@ import { useRuntime } from "./useRuntime";
 function useFireRiskRequest(municipalityCode, isEnabled) {
   const { services } = useRuntime();
   const [result, setResult] = useState(null);
-  const isAnswered = result?.municipalityCode === municipalityCode;
-  const isPending = isEnabled && !isAnswered;
+  const hasResult = result?.municipalityCode === municipalityCode;
+  const isPending = isEnabled && !hasResult;
 
   useEffect(() => {
     if (!isPending) return;
@@ -27,7 +27,7 @@ function useFireRiskRequest(municipalityCode, isEnabled) {
   }, [services, municipalityCode, isPending]);
 
   return {
-    fireRisk: isAnswered ? result.fireRisk : null,
+    fireRisk: hasResult ? result.fireRisk : null,
     isPending,
     retry: () => setResult(null),
   };

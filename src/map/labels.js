@@ -17,14 +17,14 @@ function doBoxesOverlap(first, second) {
   );
 }
 
-function isInside({ x, y, width, height }, viewport) {
+function isBoxInViewport({ x, y, width, height }, viewport) {
   return (
     Math.abs(2 * x - viewport.width) + width <= viewport.width &&
     Math.abs(2 * y - viewport.height) + height <= viewport.height
   );
 }
 
-/** Returns the boxes that a label tries: on its point, then below, above and beside a pin there. */
+/** Returns a label's candidate boxes: on its point, then below, above and beside a pin there. */
 function getCandidateBoxes({ text, x, y, width: pinSize = HALO_SIZE }) {
   const size = { width: text.length * CHARACTER_WIDTH, height: LABEL_HEIGHT };
   const shiftX = (pinSize + size.width) / 2 + 1;
@@ -38,7 +38,7 @@ function getCandidateBoxes({ text, x, y, width: pinSize = HALO_SIZE }) {
   ].map((shift) => ({ x: x + shift[0], y: y + shift[1], ...size }));
 }
 
-/** Far out, only towns that people know help them find their way. */
+/** Returns how many towns, the most prominent first, can be labelled at `zoom`. */
 function getTownCount(zoom) {
   if (zoom >= 8) return Infinity;
   return zoom >= 6 ? 280 : 90;
@@ -47,7 +47,7 @@ function getTownCount(zoom) {
 function selectTowns(viewport, project) {
   const bbox = getViewportBbox(viewport);
   const towns = [];
-  const isCrowded = ({ x, y }) =>
+  const isNearSelectedTown = ({ x, y }) =>
     towns.some(
       (town) =>
         Math.abs(town.x - x) < TOWN_SPACING_DP &&
@@ -56,7 +56,7 @@ function selectTowns(viewport, project) {
   for (const town of getTowns().slice(0, getTownCount(viewport.zoom))) {
     if (!isInBbox(town[1], town[2], bbox)) continue;
     const point = project(town[1], town[2]);
-    if (!isCrowded(point)) towns.push({ text: town[0], ...point });
+    if (!isNearSelectedTown(point)) towns.push({ text: town[0], ...point });
   }
   return towns;
 }
@@ -86,7 +86,7 @@ export function createLabels(viewport, { selectedMarker, position, markers }) {
   return [...addresses, ...selectTowns(viewport, project)].flatMap((label) => {
     const box = getCandidateBoxes(label).find(
       (candidate) =>
-        isInside(candidate, viewport) &&
+        isBoxInViewport(candidate, viewport) &&
         !occupiedBoxes.some((other) => doBoxesOverlap(candidate, other)),
     );
     if (!box) return [];

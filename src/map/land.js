@@ -9,7 +9,7 @@ export const HAS_OFFICIAL_BORDERS = boundaries.boundarySource === "official";
 
 const levels = [];
 
-// Required on first use, so that starting the app does not pay for it.
+// Required on first use, so that it does not delay the app's start.
 function readShapesFile() {
   return require("~/assets/map/shapes.json");
 }

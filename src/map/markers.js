@@ -16,23 +16,23 @@ import {
 // With the VMAs, the position, and the selection and its halo, this makes 200 native markers.
 const MAX_POINT_MARKER_COUNT = 187;
 const MAX_VMA_MARKER_COUNT = 10;
-// Closer in, a pin would read as the site of the danger, which a VMA does not state.
+// At a higher zoom a pin would imply the site of the danger, which a VMA does not state.
 const MAX_VMA_MARKER_ZOOM = 8;
 const RADIUS_GROWTH = 1.3;
 const MIN_SPACING_DP = CLUSTER_SIZE - 4;
-const MAX_SHIFT_DP = 1.4 * MIN_SPACING_DP;
+const MAX_OFFSET_DP = 1.4 * MIN_SPACING_DP;
 const DIRECTION_COUNT = 8;
 
-// The shifts that a covered marker tries, the shortest first.
-const SHIFTS = [0.25, 0.5, 0.75, 1].flatMap((share) =>
+// The candidate offsets of a covered marker, the shortest first.
+const OFFSETS = [0.25, 0.5, 0.75, 1].flatMap((ratio) =>
   Array.from({ length: DIRECTION_COUNT }, (_, index) => {
     const angle = Math.PI * (1 + (2 * index) / DIRECTION_COUNT);
-    const distance = share * MAX_SHIFT_DP;
+    const distance = ratio * MAX_OFFSET_DP;
     return { x: distance * Math.cos(angle), y: distance * Math.sin(angle) };
   }),
 );
 
-/** Clusters are wide far out, so that the warning areas under them stay visible. */
+/** The radius is larger at a low zoom, so that the warning areas under them stay visible. */
 function getClusterRadius(zoom) {
   if (zoom >= 16) return 36;
   return zoom >= 8 ? 60 : 96;
@@ -54,7 +54,7 @@ export function createMemberMarker(member) {
   return { key, layer, type, member, count: 1, lat, lon };
 }
 
-/** Far out a municipality is smaller than a pin, so a local VMA gets a pin of its own. */
+/** At a low zoom a municipality is smaller than a pin, so a local VMA gets a pin of its own. */
 export function createVmaMarkers(items, zoom) {
   if (zoom >= MAX_VMA_MARKER_ZOOM) return [];
   return items
@@ -97,7 +97,7 @@ export function hasExactPosition({ count, layer }) {
   return count === 1 && layer !== "police";
 }
 
-function isWithin(first, second, distance) {
+function isWithinDistance(first, second, distance) {
   const deltaX = first.x - second.x;
   const deltaY = first.y - second.y;
   return deltaX * deltaX + deltaY * deltaY < distance * distance;
@@ -105,19 +105,21 @@ function isWithin(first, second, distance) {
 
 function findFreePoint(point, occupiedPoints) {
   const neighbors = occupiedPoints.filter((other) =>
-    isWithin(point, other, MIN_SPACING_DP + MAX_SHIFT_DP),
+    isWithinDistance(point, other, MIN_SPACING_DP + MAX_OFFSET_DP),
   );
   const isFree = (candidate) =>
-    !neighbors.some((other) => isWithin(candidate, other, MIN_SPACING_DP));
+    !neighbors.some((other) =>
+      isWithinDistance(candidate, other, MIN_SPACING_DP),
+    );
   if (isFree(point)) return point;
   return (
-    SHIFTS.map(({ x, y }) => ({ x: point.x + x, y: point.y + y })).find(
+    OFFSETS.map(({ x, y }) => ({ x: point.x + x, y: point.y + y })).find(
       isFree,
     ) ?? point
   );
 }
 
-/** Every layer peaks in the town centre, so markers without an exact position move aside. */
+/** Every layer is densest in a town centre, so overlapping markers without an exact position are offset. */
 function separateMarkers(markers, fixedPositions, viewport) {
   const project = createProjection(viewport);
   const exactMarkers = markers.filter(hasExactPosition);

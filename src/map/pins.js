@@ -15,7 +15,7 @@ export const PIN_TYPES = {
   shelter: { layer: "shelters", icon: "shield-home" },
 };
 
-/** The pin type that stands for each point layer, as in its clusters. */
+/** The pin type that represents each point layer, as in its clusters. */
 export const PIN_TYPE_BY_LAYER = {
   traffic: "disruption",
   police: "police",

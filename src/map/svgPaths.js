@@ -34,7 +34,7 @@ export function createPathFormatter(viewport) {
   return (shapes) => selectShapes(shapes, bbox).map(formatShape).join("");
 }
 
-/** Close up there is often only land in view, and a grid shows that the map moves. */
+/** At a high zoom there is often only land in view, and a grid shows that the map moves. */
 function formatGrid(viewport) {
   if (viewport.zoom < MIN_GRID_ZOOM) return "";
   const { width, height, zoom } = viewport;

@@ -6,7 +6,7 @@ export const MIN_ZOOM = 4;
 export const MAX_ZOOM = 19;
 export const SWEDEN_BBOX = [10.9, 55.3, 24.2, 69.1];
 
-/** Overlays extend this share of the viewport past each edge, so that a short pan reveals no gap. */
+/** Overlays extend this fraction of the viewport past each edge, so that a short pan reveals no gap. */
 export const OVERSCAN_RATIO = 0.25;
 
 const CAMERA_BBOX = [8, 54, 26, 70];

@@ -41,7 +41,7 @@ export function createPushTransport({
     timer = setTimeout(callback, delayMs);
   }
 
-  function send(type, topicList) {
+  function sendTopicMessage(type, topicList) {
     if (topicList.length > 0 && socket?.readyState === WebSocket.OPEN) {
       socket.send(JSON.stringify({ type, topics: topicList }));
     }
@@ -63,7 +63,7 @@ export function createPushTransport({
   }
 
   function handleOpen() {
-    send("subscribe", [...topics]);
+    sendTopicMessage("subscribe", [...topics]);
     // A relay without data sends nothing before its first heartbeat.
     setTimer(scheduleRetry, HEARTBEAT_TIMEOUT_MS);
   }
@@ -117,7 +117,7 @@ export function createPushTransport({
       stopWatchingDevice = watchDevice();
       connect();
     } else {
-      send("subscribe", addedTopics);
+      sendTopicMessage("subscribe", addedTopics);
     }
   }
 
@@ -125,7 +125,7 @@ export function createPushTransport({
     const removedTopics = topicList.filter((topic) => topics.has(topic));
     removedTopics.forEach((topic) => topics.delete(topic));
     if (topics.size > 0) {
-      send("unsubscribe", removedTopics);
+      sendTopicMessage("unsubscribe", removedTopics);
       return;
     }
     stopWatchingDevice?.();

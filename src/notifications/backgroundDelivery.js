@@ -46,7 +46,7 @@ export function createBackgroundDelivery({ services, stores, i18n }) {
   }
 
   // Each of the two is the other's fallback. One that fails is tried again at the next change.
-  async function update() {
+  async function updateDelivery() {
     const isEnabled = getIsEnabled();
     if (isEnabled === null) return;
     await Promise.allSettled([
@@ -78,7 +78,7 @@ export function createBackgroundDelivery({ services, stores, i18n }) {
           stores.device.getState().isForeground,
           i18n.language,
         ],
-        () => enqueue(update),
+        () => enqueue(updateDelivery),
       ),
   };
 }

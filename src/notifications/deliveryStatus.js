@@ -32,7 +32,7 @@ function getChannelIssues(settings, { channels }) {
 }
 
 /**
- * Returns what stands between a warning and this phone: `issues` (`{ type, effect, channelId }`),
+ * Returns what limits delivery to this phone: `issues` (`{ type, effect, channelId }`),
  * worst first, and `state`, which is "off", "loading", "ok" or the worst issue's effect.
  * `datasetState` is the result of useDatasetState for the warning datasets.
  */

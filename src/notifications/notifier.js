@@ -30,7 +30,7 @@ function isCurrent(name, { isConfirmed, receivedAt }) {
 }
 
 /**
- * Keeps the phone's notifications in line with the datasets store. Socket, poll and background
+ * Reconciles the phone's notifications with the datasets store. Socket, poll and background
  * task all write to that store, and runs never overlap, so an item notifies once however it came.
  */
 export function createNotifier({
@@ -63,13 +63,13 @@ export function createNotifier({
     };
   }
 
-  // One item's failure must not hold back the others. What is not logged is retried.
+  // One item's failure must not block the others. What is not logged is retried.
   function recordFailure() {
     hasRunFailed = true;
   }
 
-  // The log is written last: if the process dies in between, a repeat is better than a miss.
-  async function notify(item) {
+  // The log is written last: if the process is killed in between, the item repeats and is not missed.
+  async function notifyItem(item) {
     await permissions.refresh();
     const context = getContext();
     const canShow = canShowOnChannel(
@@ -102,7 +102,8 @@ export function createNotifier({
     const context = getContext();
 
     for (const item of items) {
-      if (shouldNotify(item, context)) await notify(item).catch(recordFailure);
+      if (shouldNotify(item, context))
+        await notifyItem(item).catch(recordFailure);
     }
     await dismissOutdated(kind, items);
     if (getEntries().length > 0) {
@@ -121,7 +122,10 @@ export function createNotifier({
     clearTimeout(retryTimer);
     failureCount = hasRunFailed ? failureCount + 1 : 0;
     if (hasRunFailed) {
-      retryTimer = setTimeout(retry, getBackoffDelayMs(failureCount));
+      retryTimer = setTimeout(
+        retryNotifications,
+        getBackoffDelayMs(failureCount),
+      );
     }
   }
 
@@ -131,7 +135,7 @@ export function createNotifier({
   }
 
   // In the background nothing else refreshes the data, and old data does not notify.
-  async function retry() {
+  async function retryNotifications() {
     await fetchTopics();
     await reconcile();
   }

@@ -183,7 +183,7 @@ describe("nothing notifies", () => {
 });
 
 describe("faults", () => {
-  test("a notification that fails is retried and holds back no other", async () => {
+  test("a notification that fails is retried and blocks no other", async () => {
     await setForeground(services, false);
     jest
       .spyOn(services.notifications, "show")
@@ -199,7 +199,7 @@ describe("faults", () => {
     expect(services.notifications.history).toHaveLength(2);
   });
 
-  test("retries go on in the background after the pushed data has aged", async () => {
+  test("retries continue in the background after the pushed data has aged", async () => {
     await setForeground(services, false);
     const show = jest
       .spyOn(services.notifications, "show")

@@ -1,5 +1,5 @@
 /**
- * The text of each guide is in the catalogue guides.json. A guide leads on to the
+ * The text of each guide is in the catalogue guides.json. A guide links to the
  * Shelters tab if `hasShelterLink`, and to the checklists in `checklistIds`.
  */
 export const GUIDES = [

@@ -59,9 +59,9 @@ export function createDatasetCache({ storage, files }, name) {
 
   /**
    * Stores `metadata`, and `text` if the payload has changed. Resolves to whether the payload is stored.
-   * After a failure the previous entry stands, and the next call retries the payload.
+   * After a failure the previous entry stays valid, and the next call retries the payload.
    */
-  async function save(metadata, text) {
+  async function writeChanges(metadata, text) {
     unsavedText = text ?? unsavedText;
     try {
       await (unsavedText === null
@@ -76,6 +76,6 @@ export function createDatasetCache({ storage, files }, name) {
   return {
     readMetadata,
     readPayloadText: () => enqueue(() => files.readText(fileName)),
-    save: (metadata, text) => enqueue(() => save(metadata, text)),
+    save: (metadata, text) => enqueue(() => writeChanges(metadata, text)),
   };
 }

@@ -12,7 +12,7 @@ export const EMPTY_DATASET = {
   sentAt: null,
   // On the device's clock. Null until there is data, in the cache or in memory.
   receivedAt: null,
-  // Whether the relay has vouched for this payload since the app started.
+  // Whether the relay has confirmed this payload since the app started.
   isConfirmed: false,
   // Whether a refresh has ended, either way, since the app entered the foreground.
   isSettled: false,

@@ -61,7 +61,7 @@ export const PIN_COLORS = {
   content: "#ffffff",
 };
 
-// Close up, one area covers the whole view.
+// At a high zoom one area covers the whole view.
 const CLOSE_UP_OPACITY_RATIO = 0.24;
 const TRANSPARENT = "#00000000";
 
@@ -90,7 +90,7 @@ export function getAreaStyle(
   if (shading.length > 0)
     return { fill: TRANSPARENT, stroke, strokeWidth: 2.5 };
 
-  // The dark reds would vanish on a dark map.
+  // The dark reds lack contrast on a dark map.
   const color = isDark ? stroke : (LEVEL_STYLES[level]?.fill ?? stroke);
   const opacity =
     areaOpacities[level] * (isCloseUp ? CLOSE_UP_OPACITY_RATIO : 1);
@@ -101,7 +101,7 @@ export function getAreaStyle(
   };
 }
 
-/** Returns the opacity of the fire risk `index`. No forecast (null) is only a veil. */
+/** Returns the opacity of the fire risk `index`. No forecast (null) is more transparent. */
 export function getShadingOpacity(index, { isDark, isCloseUp }) {
   const { shadingOpacity, noForecastOpacity } = getMapColors(isDark);
   const opacity = index === null ? noForecastOpacity : shadingOpacity;

@@ -10,10 +10,10 @@ import MapCredit from "./MapCredit";
 
 const HEIGHT = 168;
 const PADDING = 18;
-// With no streets to show, the picture needs room for a coast or a town.
+// The map has no streets, so the view must be wide enough to include a coast or a town.
 const MAX_ZOOM = 10;
 
-/** A small still map of `item` inside `bbox`. It loads no tiles, so it works offline. */
+/** A small static map of `item` inside `bbox`. It loads no tiles, so it works offline. */
 export default function ItemMap({ item, bbox }) {
   const [width, setWidth] = useState(0);
   const position = useAppStore("location", (state) =>

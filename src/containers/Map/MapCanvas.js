@@ -11,7 +11,7 @@ import LabelLayer from "./LabelLayer";
 import MarkerLayer from "./MarkerLayer";
 import ShadingLayer from "./ShadingLayer";
 
-/** A still picture of `overlays` in `viewport`, drawn from bundled data alone. */
+/** A static rendering of `overlays` in `viewport`, drawn from bundled data alone. */
 function MapCanvas({ viewport, overlays }) {
   const colors = getMapColors(useTheme().dark);
   const basePaths = useMemo(() => createBasePaths(viewport), [viewport]);

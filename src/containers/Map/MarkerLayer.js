@@ -7,7 +7,7 @@ export default function MarkerLayer({ viewport, overlays }) {
   const { position, markers, selectedMarker } = overlays;
   const project = createProjection(viewport);
 
-  function renderAt({ key, lon, lat }, pin) {
+  function renderMarker({ key, lon, lat }, pin) {
     const { x, y } = project(lon, lat);
     return (
       <View key={key} style={[styles.marker, { left: x, top: y }]}>
@@ -18,9 +18,9 @@ export default function MarkerLayer({ viewport, overlays }) {
 
   return (
     <>
-      {position && renderAt(position, <PositionPin />)}
+      {position && renderMarker(position, <PositionPin />)}
       {markers.map((marker) =>
-        renderAt(
+        renderMarker(
           marker,
           marker.cluster ? (
             <ClusterPin layer={marker.layer} count={marker.count} />
@@ -30,7 +30,10 @@ export default function MarkerLayer({ viewport, overlays }) {
         ),
       )}
       {selectedMarker &&
-        renderAt(selectedMarker, <SelectedPin type={selectedMarker.type} />)}
+        renderMarker(
+          selectedMarker,
+          <SelectedPin type={selectedMarker.type} />,
+        )}
     </>
   );
 }

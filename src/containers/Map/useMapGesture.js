@@ -7,11 +7,11 @@ import {
   scaleViewport,
 } from "~/map/viewport";
 
-const MAX_ZOOM_DRIFT = 0.5;
+const MAX_ZOOM_OFFSET = 0.5;
 const MAX_TAP_DISTANCE_DP = 10;
 
-/** Returns the move and scale that make a picture of `viewport` look as it would from `camera`. */
-function getDrift(viewport, camera) {
+/** Returns the translation and zoom difference that map a rendering of `viewport` onto `camera`. */
+function getCameraOffset(viewport, camera) {
   const center = createProjection({ ...viewport, ...camera })(
     viewport.lon,
     viewport.lat,
@@ -27,13 +27,13 @@ function isPastOverscan(viewport, { x, y, zoom }) {
   return (
     Math.abs(x) > viewport.width * OVERSCAN_RATIO ||
     Math.abs(y) > viewport.height * OVERSCAN_RATIO ||
-    Math.abs(zoom) > MAX_ZOOM_DRIFT
+    Math.abs(zoom) > MAX_ZOOM_OFFSET
   );
 }
 
 /**
- * Returns the pan, pinch and tap `gesture`, and the `transform` of the picture. A gesture only moves
- * the picture; `onCameraChange` redraws it when its edge would show and when the gesture ends.
+ * Returns the pan, pinch and tap `gesture`, and the `transform` of the canvas. A gesture only transforms
+ * the canvas; `onCameraChange` redraws it when its edge would show and when the gesture ends.
  */
 export function useMapGesture({ viewport, onCameraChange, onTap }) {
   const [gestureCamera, setGestureCamera] = useState(null);
@@ -47,7 +47,7 @@ export function useMapGesture({ viewport, onCameraChange, onTap }) {
   function moveCamera(camera) {
     latestViewport.current = { ...viewport, ...camera };
     setGestureCamera(camera);
-    if (isPastOverscan(viewport, getDrift(viewport, camera)))
+    if (isPastOverscan(viewport, getCameraOffset(viewport, camera)))
       onCameraChange(camera);
   }
 
@@ -78,13 +78,13 @@ export function useMapGesture({ viewport, onCameraChange, onTap }) {
     .maxDistance(MAX_TAP_DISTANCE_DP)
     .onStart(({ x, y }) => onTap({ x, y }));
 
-  const drift = getDrift(viewport, gestureCamera ?? viewport);
+  const offset = getCameraOffset(viewport, gestureCamera ?? viewport);
   return {
     gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
     transform: [
-      { translateX: drift.x },
-      { translateY: drift.y },
-      { scale: 2 ** drift.zoom },
+      { translateX: offset.x },
+      { translateY: offset.y },
+      { scale: 2 ** offset.zoom },
     ],
   };
 }

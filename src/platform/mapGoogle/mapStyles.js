@@ -4,7 +4,7 @@ function createColorRule(featureType, elementType, color) {
   return { featureType, elementType, stylers: [{ color }] };
 }
 
-// Google's own icons would compete with the pins.
+// Google's own icons could be mistaken for the pins.
 const HIDDEN_ICON_RULES = ["poi", "transit"].map((featureType) => ({
   featureType,
   elementType: "labels.icon",

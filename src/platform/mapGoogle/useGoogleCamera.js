@@ -8,7 +8,7 @@ function toGoogleCamera({ lat, lon, zoom }) {
   return { center, zoom, heading: 0, pitch: 0 };
 }
 
-/** Returns the MapView props that keep its camera and `{ lat, lon, zoom }` in step, both ways. */
+/** Returns the MapView props that synchronise its camera with `{ lat, lon, zoom }` in both directions. */
 export function useGoogleCamera({ lat, lon, zoom }, onCameraChange) {
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef(null);

@@ -9,7 +9,7 @@ import HouseholdButton from "~/containers/HouseholdButton";
 import { useNow } from "~/hooks/useNow";
 import { formatDay } from "~/i18n/format";
 
-/** The list's purpose and progress. A tick adds no line, so that the rows stay under the finger. */
+/** The list's purpose and progress. A tick adds no line, so that the rows do not move between taps. */
 export default function ChecklistHero({ intro, summary, dependsOnHousehold }) {
   const { t } = useTranslation();
   const now = useNow();

@@ -5,7 +5,7 @@ import RowCard from "~/components/RowCard";
 import NumbersRow from "~/containers/NumbersRow";
 import { getChecklist } from "~/preparedness/checklists";
 
-/** Leads from `guide` to the shelters, checklists and numbers that its steps call for. */
+/** Links from `guide` to the shelters, checklists and numbers that its steps call for. */
 export default function RelatedCard({ guide }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -135,7 +135,7 @@ describe("VMA banner", () => {
     ]);
   });
 
-  test("stands when another card fails to render", async () => {
+  test("still renders when another card fails to render", async () => {
     const consoleError = jest
       .spyOn(console, "error")
       .mockImplementation(() => {});

@@ -11,12 +11,12 @@ import { lacksPermission } from "~/stores/delivery";
 export default function NotificationsOffCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isRefused = useAppStore("delivery", lacksPermission);
+  const isPermissionMissing = useAppStore("delivery", lacksPermission);
   const isSubscribed = useAppStore(
     "settings",
     (settings) => getSubscribedTopics(settings).length > 0,
   );
-  if (isSubscribed && !isRefused) return null;
+  if (isSubscribed && !isPermissionMissing) return null;
 
   return (
     <Card contentStyle={styles.content} testID="home-notifications-off">

@@ -18,7 +18,7 @@ import { formatArea, formatTime } from "~/i18n/format";
 import { TOUCH_TARGET } from "~/theme";
 import { useDatasetNote } from "./useDatasetNote";
 
-const ITEM_COUNT = 2;
+const MAX_EVENT_COUNT = 2;
 
 function EventRow({ item }) {
   const { t } = useTranslation();
@@ -60,7 +60,7 @@ export default function PoliceCard() {
         allItems.filter(
           (item) => !county || appliesToCounty(item, county.code),
         ),
-        ITEM_COUNT,
+        MAX_EVENT_COUNT,
       ),
     [allItems, county],
   );

@@ -3,7 +3,7 @@ import { useDatasetItems } from "~/hooks/useDataset";
 
 /**
  * Returns the current revision of an incident. If it leaves the data while the screen is open,
- * returns its last revision with `isRemoved`, so that the text does not vanish under the reader.
+ * returns its last revision with `isRemoved`, so that the text stays on screen.
  */
 export function useIncident(incidentId) {
   const itemLists = [

@@ -18,7 +18,7 @@ export default function BottomBar({
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <View style={styles.keys}>
+      <View style={styles.legends}>
         {fireRiskIndexes && <FireRiskScale indexByCode={fireRiskIndexes} />}
         {isSimplified && (
           <Pill
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     paddingBottom: 34,
     pointerEvents: "box-none",
   },
-  keys: {
+  legends: {
     flex: 1,
     alignItems: "flex-start",
     gap: 8,

@@ -25,12 +25,12 @@ function Step({ index }) {
   );
 }
 
-/** The key to the fire risk shading. `indexByCode` has today's index, or null, for each municipality. */
+/** The legend of the fire risk shading. `indexByCode` has today's index, or null, for each municipality. */
 export default function FireRiskScale({ indexByCode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasData = useHasFireRiskToday();
-  // With large text the key would cover a small map, and the legend has it too.
+  // With large text it would cover a small map, and LegendSheet has the same scale.
   const hasLargeText = useHasLargeText();
   if (!hasData || hasLargeText) return null;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-/** To a screen reader the map is one picture that points to the list, not 200 unnamed markers. */
+/** To a screen reader the map is one image whose hint names the list, not 200 unnamed markers. */
 export default function MapFrame({ children }) {
   const { t } = useTranslation();
   return (

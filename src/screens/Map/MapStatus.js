@@ -10,7 +10,7 @@ import { getLayerDatasetNames, getLayerName } from "~/map/layers";
 import { LEVEL_STYLES, SCREEN_PADDING } from "~/theme";
 import Pill from "./Pill";
 
-/** Names the highest warning in view in words, since close up an area is only a tint. */
+/** Names the highest warning in view in words, since at a high zoom an area is only a tint. */
 function WarningPill({ warnings, onPress }) {
   const { t } = useTranslation();
   const now = useNow();
@@ -32,7 +32,7 @@ function WarningPill({ warnings, onPress }) {
   );
 }
 
-/** Returns the first of the datasets `names` that is still on its way, or undefined. */
+/** Returns the first of the datasets `names` that is still loading, or undefined. */
 function usePendingDatasetName(names) {
   const isOnline = useAppStore("device", (state) => state.isOnline);
   return useAppStore("datasets", (datasets) =>

@@ -27,7 +27,7 @@ function resolveCamera(target, size) {
 /**
  * Returns the map's `viewport`, `handleLayout` for its view, and `moveTo(target)`. A target is a
  * camera or `{ bbox, maxZoom }`. The map opens on the municipality and not on the position,
- * because Google learns which area is in view.
+ * because tile requests disclose the area in view to Google.
  */
 export function useViewport() {
   const window = useWindowDimensions();

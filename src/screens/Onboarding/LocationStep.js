@@ -27,7 +27,7 @@ export default function LocationStep({ progress, onComplete }) {
   // Null while the picker is closed.
   const [picker, setPicker] = useState(null);
 
-  async function locate() {
+  async function requestLocation() {
     const status = await location.locate({ shouldPrompt: true });
     if (status !== "found")
       setPicker({ message: t(`common.location.${status}`) });
@@ -43,7 +43,7 @@ export default function LocationStep({ progress, onComplete }) {
           isLocating ? "common.location.locating" : "onboarding.location.use",
         )}
         isLoading={isLocating}
-        onPress={locate}
+        onPress={requestLocation}
       />
       <Button
         mode="text"

@@ -15,11 +15,11 @@ const ICON_BY_POINT = {
 export default function NotificationStep({ progress, onComplete }) {
   const { t } = useTranslation();
   const { services, notifications } = useRuntime();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isRequesting, setIsRequesting] = useState(false);
   const platformPoint = services.background.hasService ? "android" : "ios";
 
   async function requestPermission() {
-    setIsAsking(true);
+    setIsRequesting(true);
     await notifications.requestPermission();
     onComplete();
   }
@@ -34,7 +34,7 @@ export default function NotificationStep({ progress, onComplete }) {
         <>
           <Button
             label={t("notifications.onboarding.allow")}
-            isLoading={isAsking}
+            isLoading={isRequesting}
             onPress={requestPermission}
           />
           <Button

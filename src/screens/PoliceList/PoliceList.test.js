@@ -67,7 +67,7 @@ test("the picker has 21 counties and the whole country", async () => {
   expect(screen.getAllByRole("radio")).toHaveLength(22);
 });
 
-test("a quiet county has an empty state that leads to the whole country", async () => {
+test("a county without events has an empty state that leads to the whole country", async () => {
   await openList();
   await selectRegion("Gotland");
   expect(screen.getByText("Inga polishändelser i Gotlands län")).toBeVisible();

@@ -18,16 +18,16 @@ const DATASET_NAMES = ["police"];
 const renderRow = ({ item }) => <PoliceEventCard item={item} />;
 
 /** Returns the user's own county, the whole country, and then the other counties by name. */
-function getRegionOptions(homeCountyCode, t) {
+function getRegionOptions(activeCountyCode, t) {
   const collator = new Intl.Collator("sv");
   const countyOptions = COUNTIES.map(({ code, shortName }) => ({
     value: code,
     label: shortName,
   })).sort((first, second) => collator.compare(first.label, second.label));
   return [
-    ...countyOptions.filter(({ value }) => value === homeCountyCode),
+    ...countyOptions.filter(({ value }) => value === activeCountyCode),
     { value: COUNTRY_REGION, label: t("common.area.country") },
-    ...countyOptions.filter(({ value }) => value !== homeCountyCode),
+    ...countyOptions.filter(({ value }) => value !== activeCountyCode),
   ];
 }
 
@@ -35,13 +35,13 @@ export default function PoliceList() {
   const { t } = useTranslation();
   const now = useNow();
   const items = useDatasetItems("police");
-  const homeCountyCode = useActiveMunicipality()?.countyCode;
+  const activeCountyCode = useActiveMunicipality()?.countyCode;
   const [selectedRegion, setSelectedRegion] = useState(null);
-  const region = selectedRegion ?? homeCountyCode ?? COUNTRY_REGION;
+  const region = selectedRegion ?? activeCountyCode ?? COUNTRY_REGION;
   const county = getCounty(region);
   const regionOptions = useMemo(
-    () => getRegionOptions(homeCountyCode, t),
-    [homeCountyCode, t],
+    () => getRegionOptions(activeCountyCode, t),
+    [activeCountyCode, t],
   );
   const rowsByRegion = useMemo(
     () => getRowsByRegion(items, now, t),

@@ -7,7 +7,7 @@ import HouseholdButton from "~/containers/HouseholdButton";
 import { useHasLargeText } from "~/hooks/useHasLargeText";
 import ProgressRing from "./ProgressRing";
 
-/** The overall progress and the household. The ring gives way to a bar when the text is large. */
+/** The overall progress and the household. A bar replaces the ring when the text is large. */
 export default function OverviewHero({ summary }) {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();

@@ -25,7 +25,7 @@ export default function Prepare({ navigation }) {
   const summary = summarizeProgress(countedChecklists, progress);
   const openSignals = () => navigation.navigate("Signals");
 
-  // The checklists fill the first screen, and these two are needed in a hurry.
+  // The checklists fill the first screen, and these two must be reachable without scrolling.
   const actions = (
     <HeaderActions>
       <IconButton

@@ -8,7 +8,7 @@ import RowCard from "~/components/RowCard";
 import MunicipalityPicker from "~/containers/MunicipalityPicker";
 import { useAppStore } from "~/hooks/useAppStore";
 
-const MAX_COUNT = 5;
+const MAX_MUNICIPALITY_COUNT = 5;
 
 export default function AdditionalMunicipalities() {
   const { t } = useTranslation();
@@ -17,13 +17,13 @@ export default function AdditionalMunicipalities() {
     (settings) => settings.additionalMunicipalityCodes,
   );
   const updateSettings = useAppStore("settings", (settings) => settings.update);
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const setCodes = (additionalMunicipalityCodes) =>
     updateSettings({ additionalMunicipalityCodes });
 
   function addCode(code) {
-    setIsPicking(false);
+    setIsPickerOpen(false);
     if (!codes.includes(code)) setCodes([...codes, code]);
   }
 
@@ -52,27 +52,29 @@ export default function AdditionalMunicipalities() {
     <>
       <RowCard>
         {codes.map(renderRow)}
-        {codes.length < MAX_COUNT ? (
+        {codes.length < MAX_MUNICIPALITY_COUNT ? (
           <ListRow
             icon="map-marker-plus-outline"
             title={t("settings.additional.add")}
             description={t("settings.additional.purpose")}
-            onPress={() => setIsPicking(true)}
+            onPress={() => setIsPickerOpen(true)}
           />
         ) : (
           <ListRow
             icon="information-outline"
-            title={t("settings.additional.limit", { count: MAX_COUNT })}
+            title={t("settings.additional.limit", {
+              count: MAX_MUNICIPALITY_COUNT,
+            })}
             description={t("settings.additional.limitAdvice")}
           />
         )}
       </RowCard>
-      {isPicking && (
+      {isPickerOpen && (
         <MunicipalityPicker
           title={t("settings.additional.pickerTitle")}
           selectedCodes={codes}
           onSelect={addCode}
-          onDismiss={() => setIsPicking(false)}
+          onDismiss={() => setIsPickerOpen(false)}
         />
       )}
     </>

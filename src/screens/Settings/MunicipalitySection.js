@@ -14,7 +14,7 @@ export default function MunicipalitySection() {
   const { t } = useTranslation();
   const municipality = useActiveMunicipality();
   const isFollowing = useIsFollowingLocation();
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const mode = isFollowing ? "location" : "fixed";
   const key = `settings.municipality.${municipality ? mode : "none"}`;
 
@@ -27,12 +27,12 @@ export default function MunicipalitySection() {
           title={t(`${key}.title`, { name: municipality?.name })}
           description={t(`${key}.text`, { name: municipality?.name })}
           accessibilityHint={t("common.picker.change")}
-          onPress={() => setIsPicking(true)}
+          onPress={() => setIsPickerOpen(true)}
         />
       </Card>
       <AdditionalMunicipalities />
-      {isPicking && (
-        <ActiveMunicipalityPicker onDismiss={() => setIsPicking(false)} />
+      {isPickerOpen && (
+        <ActiveMunicipalityPicker onDismiss={() => setIsPickerOpen(false)} />
       )}
     </>
   );

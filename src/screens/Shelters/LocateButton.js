@@ -12,16 +12,16 @@ export default function LocateButton({ label, onLocate, ...props }) {
   const { t } = useTranslation();
   const { openSettings } = useLinks();
   const locationStatus = useAppStore("location", (state) => state.status);
-  const [isRefused, setIsRefused] = useState(false);
+  const [isDenied, setIsDenied] = useState(false);
   const showMessage = useAppStore("navigation", (state) => state.showMessage);
 
-  async function locate() {
+  async function handlePress() {
     const status = await onLocate();
-    if (status === "denied") setIsRefused(true);
+    if (status === "denied") setIsDenied(true);
     else if (status !== "found") showMessage(t(`shelters.location.${status}`));
   }
 
-  if (isRefused && locationStatus === "denied") {
+  if (isDenied && locationStatus === "denied") {
     return (
       <Button
         mode="tonal"
@@ -38,7 +38,7 @@ export default function LocateButton({ label, onLocate, ...props }) {
       icon="crosshairs-gps"
       label={label ?? t("shelters.useLocation")}
       isLoading={locationStatus === "locating"}
-      onPress={locate}
+      onPress={handlePress}
       {...props}
     />
   );

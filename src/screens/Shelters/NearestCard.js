@@ -19,9 +19,9 @@ export default function NearestCard({ shelter, position, caveat }) {
   const { t } = useTranslation();
   const { showShelter } = useMapLinks();
   const hasLargeText = useHasLargeText();
-  const meters = getDistanceMeters(position, shelter);
+  const distanceMeters = getDistanceMeters(position, shelter);
   // Within the position's margin of error the shelter could lie in any direction.
-  const hasDirection = meters > (position.accuracy ?? 0);
+  const hasDirection = distanceMeters > (position.accuracy ?? 0);
 
   return (
     <Card contentStyle={styles.card} testID="shelter-nearest-card">
@@ -31,7 +31,7 @@ export default function NearestCard({ shelter, position, caveat }) {
             {t(`shelters.nearest.${caveat ?? "current"}`)}
           </Text>
           <View accessible style={styles.distance}>
-            <Text variant="display">{formatDistance(meters, t)}</Text>
+            <Text variant="display">{formatDistance(distanceMeters, t)}</Text>
             {hasDirection && (
               <Text variant="button" weight="bold" color="onSurfaceVariant">
                 {t(

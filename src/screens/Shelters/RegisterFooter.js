@@ -10,7 +10,7 @@ export default function RegisterFooter({ register, hasDistances }) {
   const { t } = useTranslation();
   const now = useNow();
   const { fetchedAt, changedAt, isSaved } = useDataset("shelters");
-  const remarks = [
+  const notes = [
     hasDistances && t("shelters.footer.distances"),
     register.restrictedRowIndices === null &&
       t("shelters.footer.restrictionsUnknown"),
@@ -19,7 +19,7 @@ export default function RegisterFooter({ register, hasDistances }) {
 
   return (
     <View style={styles.footer}>
-      <ListNote>{remarks.filter(Boolean).join(" ")}</ListNote>
+      <ListNote>{notes.filter(Boolean).join(" ")}</ListNote>
       <ListNote>{t("shelters.footer.source")}</ListNote>
       <ListNote>
         {t("common.updated", {

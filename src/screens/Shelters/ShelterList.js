@@ -52,7 +52,7 @@ export default function ShelterList({
     return (
       <ShelterRow
         shelter={shelter}
-        meters={position ? getDistanceMeters(position, shelter) : null}
+        distanceMeters={position ? getDistanceMeters(position, shelter) : null}
         hasMunicipality={shelter.municipalityCode !== municipalityCode}
         isFirst={!isRowIndex(entries[index - 1])}
         isLast={!isRowIndex(entries[index + 1])}

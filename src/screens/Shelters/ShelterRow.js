@@ -11,10 +11,10 @@ import { formatDistance } from "~/i18n/format";
 import { formatShelterAddress } from "~/i18n/formatShelter";
 import { CARD_RADIUS, createThemedStyles } from "~/theme";
 
-/** One row of a card of shelters. `meters` is null when there is no position. */
+/** One row of a card of shelters. `distanceMeters` is null when there is no position. */
 export default function ShelterRow({
   shelter,
-  meters,
+  distanceMeters,
   hasMunicipality,
   isFirst,
   isLast,
@@ -44,9 +44,9 @@ export default function ShelterRow({
           onPress={onPress}
         >
           <View style={!hasLargeText && styles.columns}>
-            {meters !== null && (
+            {distanceMeters !== null && (
               <Text variant="label" weight="bold" style={styles.distance}>
-                {formatDistance(meters, t)}
+                {formatDistance(distanceMeters, t)}
               </Text>
             )}
             <View style={styles.texts}>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import StateMessage from "~/components/StateMessage";
 
-/** Offers the next larger radius. It is not drawn as good news, since Trafikverket does not cover every road. */
+/** Offers the next larger radius. It has no success colour, since Trafikverket does not cover every road. */
 export default function EmptyState({ filter, radiusKm, onRadiusChange }) {
   const { t } = useTranslation();
   const isCountry = radiusKm === null;
