@@ -4,9 +4,16 @@ const INITIAL_DELAY_MS = 30 * SECOND_MS;
 const MAX_DELAY_MS = 5 * MINUTE_MS;
 const JITTER_RATIO = 0.2;
 
-/** Returns the delay after `failureCount` consecutive failures: 30 s, doubling up to 5 min. */
-export function getBackoffDelayMs(failureCount) {
-  return Math.min(INITIAL_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
+/** Returns the delay after `failureCount` consecutive failures: by default 30 s, doubling up to 5 min. */
+export function getBackoffDelayMs(
+  failureCount,
+  {
+    initialDelayMs = INITIAL_DELAY_MS,
+    factor = 2,
+    maxDelayMs = MAX_DELAY_MS,
+  } = {},
+) {
+  return Math.min(initialDelayMs * factor ** (failureCount - 1), maxDelayMs);
 }
 
 /** As getBackoffDelayMs, but random within the same bounds so that phones do not retry together. */

@@ -5,6 +5,11 @@ export function getCountyCode(municipalityCode) {
   return municipalityCode.slice(0, 2);
 }
 
+/** Returns the two-digit code of a county that an authority gives as an integer. */
+export function formatCountyCode(countyNumber) {
+  return String(countyNumber).padStart(2, "0");
+}
+
 /** All 290 municipalities as `{ code, name, countyCode }`, in code order. */
 export const MUNICIPALITIES = rows.map((row) => ({
   code: row.code,

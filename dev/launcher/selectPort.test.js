@@ -11,7 +11,7 @@ async function occupyPort(context) {
   return server.address().port;
 }
 
-test("a default port that is in use gives way to a free one", async (context) => {
+test("a default port that is in use is replaced by a free one", async (context) => {
   const port = await occupyPort(context);
   assert.notEqual(await selectPort({}, "APP_PORT", port), port);
 });

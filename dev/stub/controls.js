@@ -12,7 +12,7 @@ function assertOneOf(name, value, allowedValues) {
 }
 
 /**
- * Returns the functions that steer the stub, in process and over HTTP: the common ones and each
+ * Returns the functions that control the stub, in process and over HTTP: the common ones and each
  * authority's `actions`. `runtimes` maps a name to `{ authority, state, fault, requestCounts }`.
  */
 export function createControls(runtimes, getNow) {

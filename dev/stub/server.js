@@ -8,8 +8,6 @@ import { importDirectory } from "./importDirectory.js";
 /** The port that `npm run dev` uses and the CLI expects. */
 export const DEFAULT_STUB_PORT = 4010;
 
-export { SCENARIOS } from "./controls.js";
-
 const HOST = "127.0.0.1";
 
 function sendWithEtag(request, reply, body) {

@@ -1,7 +1,6 @@
-import { createBoundaries } from "@vardkase/domain/boundaries.js";
-import boundariesFile from "@vardkase/domain/data/boundaries.json" with { type: "json" };
 import { loadSourceConfig } from "../../relay/config.js";
 import { createHttpClient } from "../../relay/httpClient.js";
+import { bundledBoundaries } from "../stub/data/bundledBoundaries.js";
 
 /**
  * Polls the source that `createSource` makes against `stub`, without a relay or a database.
@@ -11,7 +10,7 @@ import { createHttpClient } from "../../relay/httpClient.js";
  */
 export function createSourcePoller(
   createSource,
-  { stub, boundaries = createBoundaries(boundariesFile), timeoutMs },
+  { stub, boundaries = bundledBoundaries, timeoutMs },
 ) {
   const config = loadSourceConfig(stub.environment);
   const source = createSource({ config, boundaries });

@@ -1,30 +1,18 @@
 import { beforeEach } from "node:test";
 import { HOUR_MS } from "@vardkase/domain/time.js";
 import { createFireRiskSource } from "../../relay/sources/fireRisk/index.js";
-import { createSourcePoller } from "./sourcePoller.js";
-import { useStubServer } from "./useStubServer.js";
+import { useSourcePoller } from "./useSourcePoller.js";
 
 const START_TIME = Date.parse("2027-07-10T12:00:00Z");
 
-/**
- * Registers node:test hooks that give each test a new fire risk source, and a stub on the same fake
- * `clock`, out of season and without bans. `pollAfter(delayMs)` advances the clock and polls.
- */
+/** As useSourcePoller, for the fire risk source with hourly polls, out of season and without bans. */
 export function useFireRiskPoller() {
-  const clock = { now: START_TIME };
-  const stub = useStubServer({ getNow: () => clock.now });
-  let poller;
-
-  beforeEach(() => {
-    clock.now = START_TIME;
-    stub.updateState("smhi-fire", { changedAt: START_TIME });
-    poller = createSourcePoller(createFireRiskSource, { stub });
+  const fixture = useSourcePoller(createFireRiskSource, {
+    startTime: START_TIME,
+    defaultDelayMs: HOUR_MS,
   });
-
-  function pollAfter(delayMs = HOUR_MS) {
-    clock.now += delayMs;
-    return poller.poll(clock.now);
-  }
+  const { stub } = fixture;
+  beforeEach(() => stub.updateState("smhi-fire", { changedAt: START_TIME }));
 
   /** Returns a function that counts the requests to `path` of `authority` from now on. */
   function startRequestCount(authority, path) {
@@ -32,11 +20,5 @@ export function useFireRiskPoller() {
     return () => stub.getRequestCount(authority, path) - initialCount;
   }
 
-  return {
-    stub,
-    clock,
-    pollAfter,
-    startRequestCount,
-    getPoller: () => poller,
-  };
+  return { ...fixture, startRequestCount };
 }

@@ -1,29 +1,11 @@
-import { beforeEach } from "node:test";
 import { SECOND_MS } from "@vardkase/domain/time.js";
 import { createVmaSource } from "../../relay/sources/vma/index.js";
-import { createSourcePoller } from "./sourcePoller.js";
-import { useStubServer } from "./useStubServer.js";
+import { useSourcePoller } from "./useSourcePoller.js";
 
-const START_TIME = Date.parse("2027-02-01T12:00:00Z");
-
-/**
- * Registers node:test hooks that give each test a new VMA source, and a stub on the same fake
- * `clock`. `pollAfter(delayMs)` advances the clock and polls.
- */
+/** As useSourcePoller, for the VMA source with a poll every 10 s. */
 export function useVmaPoller() {
-  const clock = { now: START_TIME };
-  const stub = useStubServer({ getNow: () => clock.now });
-  let poller;
-
-  beforeEach(() => {
-    clock.now = START_TIME;
-    poller = createSourcePoller(createVmaSource, { stub });
+  return useSourcePoller(createVmaSource, {
+    startTime: Date.parse("2027-02-01T12:00:00Z"),
+    defaultDelayMs: 10 * SECOND_MS,
   });
-
-  function pollAfter(delayMs = 10 * SECOND_MS) {
-    clock.now += delayMs;
-    return poller.poll(clock.now);
-  }
-
-  return { stub, clock, pollAfter, getSource: () => poller.source };
 }

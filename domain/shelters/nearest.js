@@ -3,7 +3,7 @@ import { around, distance } from "geokdbush";
 import { getInteger } from "./columns.js";
 import { getShelterId, getShelterPosition } from "./register.js";
 
-export const NEAREST_SHELTER_COUNT = 50;
+const NEAREST_SHELTER_COUNT = 50;
 
 // Up to five real shelters share a point, so one query nearly always passes a tie at the cut-off.
 const EXTRA_CANDIDATE_COUNT = 8;

@@ -1,10 +1,5 @@
 import { getBackoffDelayMs } from "@vardkase/domain/backoff.js";
-import { DAY_MS, HOUR_MS } from "@vardkase/domain/time.js";
 import { createStateDocument, updatePayloadDocument } from "./documents.js";
-
-/** A wrong Retry-After header must not silence a source for longer than this. */
-const MAX_RETRY_AFTER_MS = HOUR_MS;
-const MAX_RETRY_DELAY_MS = 7 * DAY_MS;
 
 async function runPoll(source, previous, context) {
   try {
@@ -71,8 +66,7 @@ export function getNextPollDelayMs(source, { record, error }, durationMs) {
     getBackoffDelayMs(record.failureCount);
   return Math.max(
     // Waiting for a timeout must not slow the polls of a critical source any further.
-    Math.min(retryDelayMs, MAX_RETRY_DELAY_MS) -
-      (source.isCritical ? durationMs : 0),
-    Math.min(error.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS),
+    retryDelayMs - (source.isCritical ? durationMs : 0),
+    error.retryAfterMs ?? 0,
   );
 }

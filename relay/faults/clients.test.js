@@ -65,7 +65,7 @@ async function sendRawRequest(request) {
 const INVALID_MESSAGE = { code: 1008, reason: "invalidMessage" };
 const TOO_MANY_FRAMES = { code: 1008, reason: "tooManyFrames" };
 
-for (const [description, misbehave, expectedClose] of [
+for (const [description, sendFrames, expectedClose] of [
   [
     "sends text that is not JSON",
     (socket) => socket.send("{"),
@@ -105,7 +105,7 @@ for (const [description, misbehave, expectedClose] of [
   test(`a client that ${description} is closed without affecting others`, async () => {
     const client = await connectClient();
 
-    misbehave(client.socket);
+    sendFrames(client.socket);
 
     assert.deepEqual(await client.waitForClose(), expectedClose);
     assert.ok(client.messages.length <= MAX_FRAMES_PER_HEARTBEAT);

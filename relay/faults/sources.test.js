@@ -68,8 +68,8 @@ async function startFaultyPoll(name, fault, options) {
   const failedPollCount = await getFailedPollCount(name);
   const [authority] = AUTHORITIES_BY_DATASET[name];
   const requestCount = stack.stub.getRequestCount(authority);
-  AUTHORITIES_BY_DATASET[name].forEach((each) =>
-    stack.stub.setFault(each, fault, options),
+  AUTHORITIES_BY_DATASET[name].forEach((authorityName) =>
+    stack.stub.setFault(authorityName, fault, options),
   );
   if (name !== "vma") await stack.database.forcePolls([name]);
   await waitUntil(() => stack.stub.getRequestCount(authority) > requestCount);

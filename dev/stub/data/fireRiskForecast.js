@@ -1,7 +1,6 @@
-import { createBoundaries } from "@vardkase/domain/boundaries.js";
-import boundariesFile from "@vardkase/domain/data/boundaries.json" with { type: "json" };
 import { MUNICIPALITIES } from "@vardkase/domain/municipalities.js";
 import { addDays, getStockholmDate } from "@vardkase/domain/time.js";
+import { bundledBoundaries } from "./bundledBoundaries.js";
 
 const NO_FORECAST_VALUE = -1;
 const FILL_VALUE = 15;
@@ -10,11 +9,9 @@ const FILL_VALUE = 15;
 const DRY_CENTER = { lat: 59.9, lon: 17.3 };
 const PEAK_BY_ROW = [5.2, 5.9, 6.6, 5.9, 4.9, 3.9, 3.1];
 
-const boundaries = createBoundaries(boundariesFile);
-
 const CENTERS = MUNICIPALITIES.map(({ code }) => ({
   code,
-  ...boundaries.getCenter(code),
+  ...bundledBoundaries.getCenter(code),
 }));
 
 function getDistanceDegrees(first, second) {

@@ -1,6 +1,5 @@
-import { createBoundaries } from "@vardkase/domain/boundaries.js";
-import boundariesFile from "@vardkase/domain/data/boundaries.json" with { type: "json" };
 import { MUNICIPALITIES } from "@vardkase/domain/municipalities.js";
+import { bundledBoundaries } from "./bundledBoundaries.js";
 import { createRandom } from "./random.js";
 import { createStreetNames } from "./streetNames.js";
 
@@ -94,7 +93,6 @@ export function generateShelters({
   seed = 1,
 } = {}) {
   const random = createRandom(seed);
-  const boundaries = createBoundaries(boundariesFile);
   const streetNames = createStreetNames();
   const towns = MUNICIPALITIES.filter(
     ({ name }) => !MUNICIPALITIES_WITHOUT_SHELTERS.includes(name),
@@ -109,7 +107,7 @@ export function generateShelters({
   for (const { code, weight } of towns) {
     cumulativeWeight += weight;
     const sites = generateSites({
-      center: boundaries.getCenter(code),
+      center: bundledBoundaries.getCenter(code),
       count:
         Math.round((count * cumulativeWeight) / totalWeight) - shelters.length,
       radiusKm: Math.sqrt(weight) / 9,

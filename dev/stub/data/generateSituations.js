@@ -1,12 +1,11 @@
-import { createBoundaries } from "@vardkase/domain/boundaries.js";
-import boundariesFile from "@vardkase/domain/data/boundaries.json" with { type: "json" };
 import { getCounty } from "@vardkase/domain/municipalities.js";
+import { bundledBoundaries } from "./bundledBoundaries.js";
 import { pickMunicipality } from "./pickMunicipality.js";
 import { createRandom, pickRandom } from "./random.js";
 import { createStreetNames } from "./streetNames.js";
 import { createSituation } from "./trafficSituation.js";
 
-export const NATIONAL_SITUATION_COUNT = 3500;
+const NATIONAL_SITUATION_COUNT = 3500;
 
 const SUSPENDED_SHARE = 0.64;
 const PLANNED_SHARE = 0.1;
@@ -95,7 +94,6 @@ function createTimes(isShortLived, random) {
  */
 export function generateSituations({ now, scale = 1, seed = 1 }) {
   const random = createRandom(seed);
-  const boundaries = createBoundaries(boundariesFile);
   const streetNames = createStreetNames();
 
   return Array.from(
@@ -121,7 +119,10 @@ export function generateSituations({ now, scale = 1, seed = 1 }) {
         id: 20_000_000 + index,
         guid: createGuid(random),
         types,
-        line: createLine(boundaries.getCenter(municipality.code), random),
+        line: createLine(
+          bundledBoundaries.getCenter(municipality.code),
+          random,
+        ),
         ...createTimes(["accident", "obstacle"].includes(types[0]), random),
         CountyNo: [Number(municipality.countyCode)],
         RoadNumber: roadNumber,

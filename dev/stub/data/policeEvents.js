@@ -10,7 +10,7 @@ import { pickMunicipality } from "./pickMunicipality.js";
 import { createRandom, pickRandom } from "./random.js";
 import { createStreetNames } from "./streetNames.js";
 
-export const NATIONAL_EVENT_COUNT = 500;
+const NATIONAL_EVENT_COUNT = 500;
 
 const SPAN_HOURS = 6.5 * 24;
 const PUBLICATION_DELAY_MS = 21 * MINUTE_MS;

@@ -1,4 +1,7 @@
-import { getCounty } from "@vardkase/domain/municipalities.js";
+import {
+  formatCountyCode,
+  getCounty,
+} from "@vardkase/domain/municipalities.js";
 import { HOUR_MS } from "@vardkase/domain/time.js";
 
 const WARNING_LEVELS = {
@@ -83,7 +86,7 @@ export function createSmhiWarning({
     eventDescription: event,
     affectedAreas: areaIds.map((areaId) => ({
       id: areaId,
-      sv: getCounty(`${areaId}`.padStart(2, "0"))?.name ?? areaName.sv,
+      sv: getCounty(formatCountyCode(areaId))?.name ?? areaName.sv,
     })),
     descriptions: createDescriptions(sections),
     area: { type: "Feature", geometry },

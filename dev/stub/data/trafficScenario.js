@@ -1,4 +1,4 @@
-const DAY = 24;
+const HOURS_PER_DAY = 24;
 
 /** Options of createSituation: five current and one planned within 25 km of Sundsvall, and more further away. */
 export const DEFAULT_SITUATIONS = [
@@ -28,8 +28,8 @@ export const DEFAULT_SITUATIONS = [
       [17.3745, 62.2853],
       [17.3718, 62.2671],
     ],
-    startsInHours: -6 * DAY,
-    endsInHours: 40 * DAY,
+    startsInHours: -6 * HOURS_PER_DAY,
+    endsInHours: 40 * HOURS_PER_DAY,
   },
   {
     types: ["roadwork", "speedLimit"],
@@ -46,8 +46,8 @@ export const DEFAULT_SITUATIONS = [
       [16.8012, 62.3889],
       [16.5851, 62.4168],
     ],
-    startsInHours: -20 * DAY,
-    endsInHours: 75 * DAY,
+    startsInHours: -20 * HOURS_PER_DAY,
+    endsInHours: 75 * HOURS_PER_DAY,
     updatedInHours: -30,
   },
   {
@@ -59,8 +59,8 @@ export const DEFAULT_SITUATIONS = [
       [17.2951, 62.3882],
       [17.3004, 62.3875],
     ],
-    startsInHours: -3 * DAY,
-    endsInHours: 9 * DAY,
+    startsInHours: -3 * HOURS_PER_DAY,
+    endsInHours: 9 * HOURS_PER_DAY,
   },
   {
     types: ["obstacle"],
@@ -90,8 +90,8 @@ export const DEFAULT_SITUATIONS = [
       [17.3871, 62.4331],
       [17.4062, 62.4312],
     ],
-    startsInHours: 3 * DAY,
-    endsInHours: 5 * DAY,
+    startsInHours: 3 * HOURS_PER_DAY,
+    endsInHours: 5 * HOURS_PER_DAY,
     updatedInHours: -50,
   },
   {
@@ -100,7 +100,7 @@ export const DEFAULT_SITUATIONS = [
     LocationDescriptor: "Väg 331 vid Viksjö i Västernorrlands län (Y)",
     Message: "Nedsatt bärighet på bron över Mjällån.",
     line: [[17.4235, 62.7712]],
-    startsInHours: -90 * DAY,
+    startsInHours: -90 * HOURS_PER_DAY,
     endsInHours: null,
   },
   {
@@ -115,8 +115,8 @@ export const DEFAULT_SITUATIONS = [
       [17.9312, 62.7921],
       [17.9448, 62.8034],
     ],
-    startsInHours: -10 * DAY,
-    endsInHours: 20 * DAY,
+    startsInHours: -10 * HOURS_PER_DAY,
+    endsInHours: 20 * HOURS_PER_DAY,
   },
   {
     types: ["ferryCancelled"],
@@ -153,8 +153,8 @@ export const DEFAULT_SITUATIONS = [
       [17.9982, 59.3213],
       [18.0093, 59.3352],
     ],
-    startsInHours: -4 * DAY,
-    endsInHours: 12 * DAY,
+    startsInHours: -4 * HOURS_PER_DAY,
+    endsInHours: 12 * HOURS_PER_DAY,
   },
   {
     types: ["accident"],

@@ -1,5 +1,5 @@
 import { setTimeout as delay } from "node:timers/promises";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@vardkase/domain/time.js";
+import { MINUTE_MS, SECOND_MS } from "@vardkase/domain/time.js";
 import { SourceError } from "../../SourceError.js";
 
 const REQUEST_INTERVAL_MS = SECOND_MS;
@@ -23,8 +23,7 @@ export function createPointCache({ read, getExpiry }) {
       entry.expiresAt = getExpiry(result, now);
       return result;
     } catch (error) {
-      const retryAfterMs = Math.min(error.retryAfterMs ?? 0, HOUR_MS);
-      nextRequestAt = Math.max(nextRequestAt, now + retryAfterMs);
+      nextRequestAt = Math.max(nextRequestAt, now + (error.retryAfterMs ?? 0));
       entry.expiresAt = now + FAILURE_CACHE_MS;
       throw error;
     }

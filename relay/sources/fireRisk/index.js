@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 
-import { HOUR_MS, SECOND_MS } from "@vardkase/domain/time.js";
+import { getBackoffDelayMs } from "@vardkase/domain/backoff.js";
+import { HOUR_MS } from "@vardkase/domain/time.js";
 import { SourceError } from "../../SourceError.js";
 import { selectUnexpiredItems } from "../shared/records.js";
 import { createEntryReader } from "./createEntryReader.js";
@@ -10,7 +11,6 @@ import { readGridForecast } from "./readGridForecast.js";
 import { trackBurnBans } from "./trackBurnBans.js";
 
 const INTERVAL_MS = HOUR_MS;
-const INITIAL_RETRY_DELAY_MS = 30 * SECOND_MS;
 const STATE_VERSION = 1;
 
 /** `stampedAt` is the `fetchedAt` of every FireRisk in the payload. */
@@ -23,10 +23,7 @@ const EMPTY_STATE = {
 
 /** Backs off further than other sources, because a retry can download the grids again. */
 function getRetryDelayMs(failureCount) {
-  return Math.min(
-    INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1),
-    INTERVAL_MS,
-  );
+  return getBackoffDelayMs(failureCount, { maxDelayMs: INTERVAL_MS });
 }
 
 function combineErrors(errors) {

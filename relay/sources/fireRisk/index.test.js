@@ -173,5 +173,5 @@ test("treats an ArcGIS error with HTTP 200 as a failure", async () => {
 test("fails instead of paging without end", async () => {
   stub.updateState("mcf-bans", { pageSize: 0 });
 
-  assert.match((await pollAfter()).error.message, /MAX_PAGE_COUNT/);
+  assert.match((await pollAfter()).error.message, /more than 10 pages/);
 });

@@ -1,4 +1,4 @@
-import { SourceError } from "../../SourceError.js";
+import { readArcGisFeatures } from "../shared/readArcGisFeatures.js";
 import { parseBurnBanFeatures } from "./parseBurnBans.js";
 
 const MAX_PAGE_COUNT = 10;
@@ -10,28 +10,14 @@ const QUERY = {
   outFields: "KKOD,STATUS,STARTDATUM,BESKRIVNIN,BESL_MYND,URL",
 };
 
-async function readFeatures({ url, httpClient, signal }) {
-  let features = [];
-  for (let pageIndex = 0; pageIndex < MAX_PAGE_COUNT; pageIndex += 1) {
-    const { json } = await httpClient.requestJson(url, {
-      // A layer without paging refuses resultOffset, so the first request omits it.
-      searchParams:
-        pageIndex === 0 ? QUERY : { ...QUERY, resultOffset: features.length },
-      signal,
-    });
-    // ArcGIS reports a failure as HTTP 200 with `error`.
-    if (json?.error || !Array.isArray(json?.features)) {
-      throw new SourceError("Burning ban response has an error or no features");
-    }
-    features = features.concat(json.features);
-    if (!json.exceededTransferLimit) return features;
-  }
-  throw new SourceError(
-    `Burning ban response exceeds MAX_PAGE_COUNT (${MAX_PAGE_COUNT})`,
-  );
-}
-
 /** Resolves to `{ banByCode, skippedCount }` for the whole country. */
-export async function readBurnBans(context) {
-  return parseBurnBanFeatures(await readFeatures(context), context.logger);
+export async function readBurnBans({ url, httpClient, logger, signal }) {
+  const features = await readArcGisFeatures(url, {
+    query: QUERY,
+    label: "Burning ban layer",
+    maxPageCount: MAX_PAGE_COUNT,
+    httpClient,
+    signal,
+  });
+  return parseBurnBanFeatures(features, logger);
 }

@@ -1,3 +1,4 @@
+import { getBackoffDelayMs } from "@vardkase/domain/backoff.js";
 import { getShelterId } from "@vardkase/domain/shelters/register.js";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@vardkase/domain/time.js";
 import { SourceError } from "../../SourceError.js";
@@ -9,7 +10,12 @@ import { downloadRestrictions } from "./downloadRestrictions.js";
 import { parseShelters } from "./parseShelters.js";
 
 const WORKER_URL = new URL("./encodeWorker.js", import.meta.url);
-const MAX_RETRY_DELAY_MS = 6 * HOUR_MS;
+// Each attempt is some 45 requests: 1, 4, 16, 64 and 256 minutes, then every 6 hours.
+const BACKOFF = {
+  initialDelayMs: MINUTE_MS,
+  factor: 4,
+  maxDelayMs: 6 * HOUR_MS,
+};
 // The status service usually has some tens of rows more than the register.
 const STATUS_ROW_COUNT_RATIO = 0.997;
 
@@ -92,9 +98,7 @@ export function createSheltersSource({ config, boundaries }) {
   return {
     name: "shelters",
     intervalMs: 7 * DAY_MS,
-    // Each attempt is some 45 requests: 1, 4, 16, 64 and 256 minutes, then every 6 hours.
-    getRetryDelayMs: (failureCount) =>
-      Math.min(MINUTE_MS * 4 ** (failureCount - 1), MAX_RETRY_DELAY_MS),
+    getRetryDelayMs: (failureCount) => getBackoffDelayMs(failureCount, BACKOFF),
     countItems: (payload) => payload.rowCount,
     poll,
   };

@@ -1,6 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createEnvelope } from "../../../dev/stub/authorities/trafikverket.js";
+import {
+  assertProperty,
+  mutateJson,
+} from "../../../dev/testing/arbitraries.js";
 import { parseEnvelope } from "./envelope.js";
 
 const parseResult = (result) =>
@@ -35,3 +39,18 @@ for (const text of [
     assert.equal(parseEnvelope(text), null);
   });
 }
+
+test("property: a damaged envelope is refused or has fields of the right types", () => {
+  const envelope = createEnvelope({
+    Situation: [{ Id: "GUID1" }],
+    INFO: { LASTCHANGEID: "7" },
+    ERROR: { MESSAGE: "Too large" },
+  });
+  assertProperty(mutateJson(envelope), (json) => {
+    const result = parseEnvelope(JSON.stringify(json));
+    if (result === null) return;
+    assert.ok(Array.isArray(result.situations));
+    assert.equal(typeof (result.lastChangeId ?? ""), "string");
+    assert.equal(typeof (result.errorMessage ?? ""), "string");
+  });
+});

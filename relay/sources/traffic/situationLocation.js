@@ -1,5 +1,8 @@
 import { wktToGeoJSON } from "@terraformer/wkt";
-import { getMunicipalityCodesInCounty } from "@vardkase/domain/municipalities.js";
+import {
+  formatCountyCode,
+  getMunicipalityCodesInCounty,
+} from "@vardkase/domain/municipalities.js";
 import { createRoadSection, getLines } from "@vardkase/domain/roadSection.js";
 
 const NATIONWIDE_COUNTY_NUMBER = 0;
@@ -49,9 +52,8 @@ function getCountyAreas(countyNumbers) {
     .map((number) =>
       number === DEPRECATED_STOCKHOLM_COUNTY_NUMBER ? 1 : number,
     )
-    .flatMap((number) =>
-      getMunicipalityCodesInCounty(String(number).padStart(2, "0")),
-    );
+    .map(formatCountyCode)
+    .flatMap(getMunicipalityCodesInCounty);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from "@vardkase/domain/time.js";
+import { SECOND_MS } from "@vardkase/domain/time.js";
 import { parseVmaFeed } from "@vardkase/domain/vma.js";
 import { SourceError } from "../../SourceError.js";
 import { readPortalList } from "../news/readPortalList.js";
@@ -6,7 +6,6 @@ import { requestCachedJson } from "../shared/requestCachedJson.js";
 import { parsePortalVma } from "./portalVmas.js";
 
 const REQUEST_LIMITS = { timeoutMs: 8 * SECOND_MS, maxBytes: 2_000_000 };
-const MAX_RETRY_AFTER_MS = HOUR_MS;
 
 export const INITIAL_FEED_STATE = {
   cache: null,
@@ -44,9 +43,7 @@ async function pollFeed({ url, state, now }, readFeed) {
       state: { ...nextState, succeededAt: now },
     };
   } catch ({ message, status, retryAfterMs }) {
-    const retryAt = retryAfterMs
-      ? now + Math.min(retryAfterMs, MAX_RETRY_AFTER_MS)
-      : null;
+    const retryAt = retryAfterMs ? now + retryAfterMs : null;
     return {
       feed: null,
       error: new SourceError(message, { status }),

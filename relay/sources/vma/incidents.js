@@ -70,7 +70,7 @@ function isRetained(record, now) {
 
 function mergeCancellations(first, second) {
   return deduplicateBy([...first.cancellations, ...second.cancellations], "id")
-    .sort((a, b) => Date.parse(a.sentAt) - Date.parse(b.sentAt))
+    .sort((left, right) => Date.parse(left.sentAt) - Date.parse(right.sentAt))
     .slice(-MAX_CANCELLATION_COUNT);
 }
 

@@ -9,7 +9,7 @@ import {
 import { useVmaPoller } from "../../../dev/testing/useVmaPoller.js";
 
 describe("the vma source", () => {
-  const { stub, clock, pollAfter, getSource } = useVmaPoller();
+  const { stub, clock, pollAfter, getPoller } = useVmaPoller();
 
   async function pollLevelsAfter(delayMs) {
     const { payload } = await pollAfter(delayMs);
@@ -51,7 +51,7 @@ describe("the vma source", () => {
   });
 
   it("retries at its usual interval", () => {
-    assert.equal(getSource().getRetryDelayMs(9), 10 * SECOND_MS);
+    assert.equal(getPoller().source.getRetryDelayMs(9), 10 * SECOND_MS);
   });
 
   it("holds active and ended VMAs in its topic until they expire", async () => {
@@ -59,7 +59,7 @@ describe("the vma source", () => {
     stub.endVma();
     stub.issueVma();
     const { payload } = await pollAfter();
-    const { selectItems } = getSource().topic;
+    const { selectItems } = getPoller().source.topic;
     assert.equal(selectItems(payload, clock.now).length, 2);
     assert.equal(selectItems(payload, clock.now + 12 * HOUR_MS).length, 1);
   });

@@ -1,6 +1,9 @@
 import { createFeedItem } from "@vardkase/domain/feedItem.js";
 import { parseIsoTimestamp } from "@vardkase/domain/isoTimestamp.js";
-import { getMunicipalityCodesInCounty } from "@vardkase/domain/municipalities.js";
+import {
+  formatCountyCode,
+  getMunicipalityCodesInCounty,
+} from "@vardkase/domain/municipalities.js";
 import { SourceError } from "../../SourceError.js";
 import {
   compileAssertion,
@@ -99,7 +102,7 @@ function parseText({ warning, area }, language) {
 
 function findMunicipalityCodes(affectedAreas, geometry, boundaries) {
   // The ids of counties are their codes as integers. Sea districts match no county.
-  const countyCodes = affectedAreas.map(({ id }) => `${id}`.padStart(2, "0"));
+  const countyCodes = affectedAreas.map(({ id }) => formatCountyCode(id));
   const candidateCodes = [...new Set(countyCodes)]
     .sort()
     .flatMap(getMunicipalityCodesInCounty);
