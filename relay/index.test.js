@@ -16,6 +16,7 @@ before(async () => {
   });
   relay = await stack.startRelay();
   await relay.waitForAllDatasets({ except: LARGE_DATASETS });
+  await stack.database.deferPolls(["news", "weather"]);
 });
 after(() => stack.stop());
 

@@ -14,7 +14,8 @@ async function deferPolls(databaseUrl, datasetNames) {
   await applyMigrations({ databaseUrl, logger: { debug() {} } });
   await queryDatabase(
     databaseUrl,
-    "INSERT INTO datasets (name, next_poll_at) SELECT unnest($1::text[]), now() + interval '1 day'",
+    `INSERT INTO datasets (name, next_poll_at) SELECT unnest($1::text[]), now() + interval '1 day'
+    ON CONFLICT (name) DO UPDATE SET next_poll_at = excluded.next_poll_at, claim_id = NULL`,
     [datasetNames],
   );
 }
@@ -28,7 +29,7 @@ export async function createTestDatabase() {
     url,
     query: (text, values) => queryDatabase(url, text, values),
     forcePolls: (datasetNames) => forcePolls(url, datasetNames),
-    /** Postpones the first poll of `datasetNames`. Call it before a relay starts. */
+    /** Postpones the next poll of `datasetNames` until forcePolls, so that none runs during a slow test. */
     deferPolls: (datasetNames) => deferPolls(url, datasetNames),
     drop: () => dropDatabase(url),
   };

@@ -1,7 +1,10 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import { connectPushClient } from "../../dev/testing/pushClient.js";
-import { startRelayStack } from "../../dev/testing/relayStack.js";
+import {
+  LARGE_DATASETS,
+  startRelayStack,
+} from "../../dev/testing/relayStack.js";
 import { waitUntil } from "../../dev/testing/waitUntil.js";
 
 const VMA_POLL_INTERVAL_MS = 400;
@@ -17,6 +20,9 @@ before(async () => {
   clients = await Promise.all(
     relays.map(({ url }) => connectPushClient(url, ["vma"])),
   );
+  // Loading LARGE_DATASETS can outlast the 60 s interval of news and weather.
+  await relays[0].waitForAllDatasets({ except: LARGE_DATASETS });
+  await stack.database.deferPolls(["news", "weather"]);
   [datasetNames] = await Promise.all(
     relays.map((relay) => relay.waitForAllDatasets()),
   );

@@ -37,6 +37,7 @@ before(async () => {
   });
   relay = await stack.startRelay({ nodeOptions: SHORTEN_TIMEOUTS });
   await relay.waitForAllDatasets();
+  await stack.database.deferPolls(OTHER_DATASETS);
   client = await connectPushClient(relay.url, ["vma"]);
 });
 after(() => stack.stop());
