@@ -1,6 +1,8 @@
 import { bbox as computeBbox } from "@turf/bbox";
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import { feature as decodeFeature } from "topojson-client";
+import { compareLocalities } from "./localities.js";
+import { roundBboxOutward } from "./roundBboxOutward.js";
 import { runMapshaper } from "./runMapshaper.js";
 import { validateAreas } from "./validateAreas.js";
 
@@ -29,20 +31,10 @@ function roundPosition(position) {
   );
 }
 
-function roundBboxOutward(bbox) {
-  return bbox.map((value, index) => {
-    const round = index < 2 ? Math.floor : Math.ceil;
-    return round(value * COORDINATE_SCALE) / COORDINATE_SCALE;
-  });
-}
-
 /** Returns the position of the seat, else of the largest locality, that lies in `geometry`. */
 function findMainLocality(geometry, localities) {
   return localities
-    .toSorted(
-      (first, second) =>
-        second.isSeat - first.isSeat || second.population - first.population,
-    )
+    .toSorted(compareLocalities)
     .map(({ position }) => roundPosition(position))
     .find((position) => booleanPointInPolygon(position, geometry));
 }
@@ -54,7 +46,7 @@ function createEntry(topology, entry, localities) {
   const center =
     findMainLocality(geometry, ownLocalities) ??
     roundPosition(properties.innerPoint);
-  const bbox = roundBboxOutward(computeBbox(geometry));
+  const bbox = roundBboxOutward(computeBbox(geometry), COORDINATE_SCALE);
   return { type, id, bbox, properties: { center }, arcs };
 }
 

@@ -36,3 +36,8 @@ export async function readLocalities() {
       population: Number(row[COLUMN.population]),
     }));
 }
+
+/** Sort comparator: seats first, then by descending population. */
+export function compareLocalities(first, second) {
+  return second.isSeat - first.isSeat || second.population - first.population;
+}

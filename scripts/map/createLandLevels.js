@@ -1,6 +1,8 @@
 import { createRequire } from "node:module";
 import { bbox as computeBbox } from "@turf/bbox";
+import { coordAll } from "@turf/meta";
 import { feature as decodeFeature } from "topojson-client";
+import { roundBboxOutward } from "../boundaries/roundBboxOutward.js";
 import { runMapshaper } from "../boundaries/runMapshaper.js";
 
 const WIDE_BBOX = [-14, 45, 48, 72];
@@ -45,12 +47,7 @@ function readCountries() {
     lon > west && lon < east && lat > south && lat < north;
   return {
     type: "FeatureCollection",
-    features: features.filter(({ geometry }) =>
-      (geometry.type === "Polygon"
-        ? geometry.coordinates.flat()
-        : geometry.coordinates.flat(2)
-      ).some(isInRegion),
-    ),
+    features: features.filter((country) => coordAll(country).some(isInRegion)),
   };
 }
 
@@ -76,11 +73,8 @@ function createLand(boundariesTopology) {
 }
 
 function addBbox(topology, { type, id, arcs }) {
-  const bbox = computeBbox(decodeFeature(topology, { type, arcs })).map(
-    (degrees, index) =>
-      (index < 2 ? Math.floor : Math.ceil)(degrees * BBOX_SCALE) / BBOX_SCALE,
-  );
-  return { type, id, bbox, arcs };
+  const bbox = computeBbox(decodeFeature(topology, { type, arcs }));
+  return { type, id, bbox: roundBboxOutward(bbox, BBOX_SCALE), arcs };
 }
 
 /** The largest piece of a municipality stays whatever its area, because some are only islands. */

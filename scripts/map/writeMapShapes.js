@@ -1,6 +1,6 @@
 import { writeFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
-import { readLocalities } from "../boundaries/localities.js";
+import { compareLocalities, readLocalities } from "../boundaries/localities.js";
 import { createLandLevels } from "./createLandLevels.js";
 
 const OUTPUT_FILE = fileURLToPath(
@@ -10,10 +10,7 @@ const OUTPUT_FILE = fileURLToPath(
 /** Returns `[name, lon, lat]` for each locality: the seats first, then by descending population. */
 async function createTowns() {
   return (await readLocalities())
-    .toSorted(
-      (first, second) =>
-        second.isSeat - first.isSeat || second.population - first.population,
-    )
+    .toSorted(compareLocalities)
     .map(({ name, position }) => [
       name,
       ...position.map((degrees) => Number(degrees.toFixed(3))),
