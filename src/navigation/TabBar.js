@@ -1,8 +1,11 @@
+import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
-import { createThemedStyles, FONT_FAMILIES } from "~/theme";
+import { useActiveMunicipality } from "~/hooks/useActiveMunicipality";
+import { useWarningStatus } from "~/hooks/useWarningStatus";
+import { createThemedStyles, FONT_FAMILIES, LEVEL_STYLES } from "~/theme";
 
 // iOS has no trait for the roles "tab" and "tablist".
 const ROLES = Platform.select({
@@ -11,12 +14,15 @@ const ROLES = Platform.select({
 });
 
 export default function TabBar({ state, descriptors, navigation, insets }) {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const { vmas } = useWarningStatus(useActiveMunicipality()?.code ?? null);
 
   function renderTab(route, index) {
     const { title, icon } = descriptors[route.key].options;
     const isSelected = index === state.index;
     const color = isSelected ? "primary" : "onSurfaceVariant";
+    const hasVmaBadge = route.name === "Home" && vmas.length > 0;
 
     function selectTab() {
       navigation.emit({ type: "tabPress", target: route.key });
@@ -28,6 +34,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
         key={route.key}
         accessibilityRole={ROLES.tab}
         aria-selected={isSelected}
+        aria-valuetext={hasVmaBadge ? t("common.level.vma") : undefined}
         // Five labels cannot grow much. iOS shows this enlarged on a long press instead.
         accessibilityShowsLargeContentViewer
         accessibilityLargeContentTitle={title}
@@ -38,6 +45,15 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
         <>
           <View style={[styles.pill, isSelected && styles.selectedPill]}>
             <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+            {hasVmaBadge && (
+              <View style={styles.badge}>
+                <Icon
+                  name="exclamation-thick"
+                  size={12}
+                  color={LEVEL_STYLES.vma.text}
+                />
+              </View>
+            )}
           </View>
           <Text
             color={color}
@@ -84,6 +100,14 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: "hidden",
     alignItems: "center",
     justifyContent: "center",
+  },
+  badge: {
+    position: "absolute",
+    top: 1,
+    right: 7,
+    padding: 2,
+    borderRadius: 8,
+    backgroundColor: LEVEL_STYLES.vma.fill,
   },
   selectedPill: { backgroundColor: colors.primaryContainer },
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 11, lineHeight: 16 },

@@ -19,10 +19,15 @@ export function getNamedChannels(t) {
   }));
 }
 
+/** Returns whether the user has blocked `channel`, according to the delivery store's state. */
+export function isChannelBlocked({ channels }, channel) {
+  return channels.some(({ id, isBlocked }) => id === channel.id && isBlocked);
+}
+
 /** Returns whether the permission and the channel in the delivery store's state admit a notification. */
-export function canShowOnChannel({ permissionState, channels }, channel) {
+export function canShowOnChannel(delivery, channel) {
   return (
-    permissionState === "granted" &&
-    !channels.some(({ id, isBlocked }) => id === channel.id && isBlocked)
+    delivery.permissionState === "granted" &&
+    !isChannelBlocked(delivery, channel)
   );
 }

@@ -1,7 +1,7 @@
 import { getSubscribedTopics } from "@vardkase/domain/notifications/rules.js";
 import { MINUTE_MS } from "@vardkase/domain/time.js";
 import { lacksPermission } from "~/stores/delivery";
-import { CHANNELS } from "./channels";
+import { CHANNELS, isChannelBlocked } from "./channels";
 
 const EFFECTS_BY_SEVERITY = ["missed", "late", "foregroundOnly"];
 // Longer than a missed heartbeat and the first reconnection take.
@@ -16,11 +16,11 @@ function getChannelsInUse({ subVma, subWeatherMinLevel, subFireBan }) {
   ].filter(Boolean);
 }
 
-function getChannelIssues(settings, { channels }) {
+function getChannelIssues(settings, delivery) {
   const blockedIssues = getChannelsInUse(settings)
-    .filter(({ id }) => channels.find((other) => other.id === id)?.isBlocked)
+    .filter((channel) => isChannelBlocked(delivery, channel))
     .map(({ id }) => ({ type: "channel", channelId: id, effect: "missed" }));
-  const vmaChannel = channels.find(({ id }) => id === CHANNELS.vma.id);
+  const vmaChannel = delivery.channels.find(({ id }) => id === CHANNELS.vma.id);
   const isSilencedByDnd =
     settings.subVma &&
     vmaChannel?.isBlocked === false &&
@@ -59,6 +59,11 @@ export function getDeliveryStatus({
   const allIssues = [
     isDisconnected && { type: datasetState, effect: "missed" },
     !hasMunicipality && { type: "municipality", effect: "missed" },
+    !settings.subVma && { type: "vmaOff", effect: "missed" },
+    settings.subWeatherMinLevel === "off" && {
+      type: "weatherOff",
+      effect: null,
+    },
     ...getChannelIssues(settings, delivery),
     isSocketSilent && !isDisconnected && { type: "socket", effect: "late" },
     delivery.serviceState === "failed" && { type: "service", effect: "late" },

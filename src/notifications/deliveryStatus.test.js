@@ -32,6 +32,8 @@ test.each([
     { settings: { subVma: false, subWeatherMinLevel: "off" } },
     ["off", "subscriptions"],
   ],
+  [{ settings: { subVma: false } }, ["missed", "vmaOff"]],
+  [{ settings: { subWeatherMinLevel: "off" } }, ["ok", "weatherOff"]],
   [{ datasetState: "relay" }, ["missed", "relay"]],
   [{ datasetState: "source" }, ["missed", "source"]],
   [{ hasMunicipality: false }, ["missed", "municipality"]],

@@ -6,6 +6,7 @@ import Badge from "~/components/Badge";
 import LevelBadge from "~/components/LevelBadge";
 import ListRow from "~/components/ListRow";
 import RowCard from "~/components/RowCard";
+import { useActiveMunicipality } from "~/hooks/useActiveMunicipality";
 import { useAppStore } from "~/hooks/useAppStore";
 import { useWarningStatus } from "~/hooks/useWarningStatus";
 import MunicipalityWarningsSheet from "./MunicipalityWarningsSheet";
@@ -60,10 +61,13 @@ function MunicipalityRow({ code }) {
 }
 
 export default function AdditionalMunicipalitiesCard() {
-  const codes = useAppStore(
+  const activeCode = useActiveMunicipality()?.code;
+  const additionalCodes = useAppStore(
     "settings",
     (settings) => settings.additionalMunicipalityCodes,
   );
+  // The active municipality already has the status at the top of Home.
+  const codes = additionalCodes.filter((code) => code !== activeCode);
   if (codes.length === 0) return null;
 
   return (

@@ -7,7 +7,12 @@ import {
   createWeatherWarning,
   getIsoTime,
 } from "../../../dev/testing/fixtures";
-import { pressControl, renderApp } from "../../../dev/testing/renderApp";
+import {
+  getTab,
+  openTab,
+  pressControl,
+  renderApp,
+} from "../../../dev/testing/renderApp";
 import { advanceTime, runAction } from "../../../dev/testing/startRuntime";
 
 let services;
@@ -120,6 +125,17 @@ describe("VMA banner", () => {
     await renderApp(services);
 
     expect(screen.queryByTestId("home-vma-banner")).toBeNull();
+  });
+
+  test("marks the Home tab while another tab is open", async () => {
+    await renderApp(services);
+    await openTab("Beredskap");
+    expect(getTab("Hem")).not.toHaveAccessibilityValue({ text: "VMA" });
+
+    services.relay.setItems("vma", [createVma()]);
+    await advanceTime(MINUTE_MS);
+
+    expect(getTab("Hem")).toHaveAccessibilityValue({ text: "VMA" });
   });
 
   test("is announced to a screen reader once", async () => {

@@ -6,6 +6,7 @@ import Button from "~/components/Button";
 import Card from "~/components/Card";
 import StatusHeading from "~/components/StatusHeading";
 import { useAppStore } from "~/hooks/useAppStore";
+import { CHANNELS, isChannelBlocked } from "~/notifications/channels";
 import { lacksPermission } from "~/stores/delivery";
 
 export default function NotificationsOffCard() {
@@ -16,14 +17,24 @@ export default function NotificationsOffCard() {
     "settings",
     (settings) => getSubscribedTopics(settings).length > 0,
   );
-  if (isSubscribed && !isPermissionMissing) return null;
+  const isVmaSubscribed = useAppStore(
+    "settings",
+    (settings) => settings.subVma,
+  );
+  const isVmaChannelBlocked = useAppStore("delivery", (delivery) =>
+    isChannelBlocked(delivery, CHANNELS.vma),
+  );
+  const isOff = isPermissionMissing || !isSubscribed;
+  if (!isOff && !(isVmaSubscribed && isVmaChannelBlocked)) return null;
+
+  const context = isOff ? undefined : "vmaBlocked";
 
   return (
     <Card contentStyle={styles.content} testID="home-notifications-off">
       <StatusHeading
         icon={{ name: "bell-off-outline" }}
-        title={t("notifications.offCard.title")}
-        text={t("notifications.offCard.text")}
+        title={t("notifications.offCard.title", { context })}
+        text={t("notifications.offCard.text", { context })}
       />
       <Button
         mode="tonal"

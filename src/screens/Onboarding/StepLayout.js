@@ -29,7 +29,13 @@ export default function StepLayout({
 
   // Pinned, so that the main button is always visible. With large text it would cover the content.
   const footer = (
-    <View style={[styles.footer, { paddingBottom }]}>
+    <View
+      style={[
+        styles.footer,
+        isCompact && styles.compactFooter,
+        { paddingBottom },
+      ]}
+    >
       <View
         accessible
         accessibilityRole="progressbar"
@@ -53,7 +59,10 @@ export default function StepLayout({
   return (
     <View style={styles.screen}>
       <View style={[styles.statusBar, { height: top }]} />
-      <ScrollView contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        persistentScrollbar
+        contentContainerStyle={styles.scrollContent}
+      >
         <Hero style={[styles.hero, isCompact && styles.compactHero]}>
           <StepIllustration icon={icon} isCompact={isCompact} />
           <Text
@@ -91,6 +100,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: 12,
   },
   footer: { gap: 8, paddingHorizontal: 24, paddingTop: 12 },
+  // The border shows that the content scrolls behind the footer.
+  compactFooter: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
   dots: {
     flexDirection: "row",
     justifyContent: "center",

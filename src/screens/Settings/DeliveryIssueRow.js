@@ -11,6 +11,8 @@ const ICON_BY_TYPE = {
   denied: "cellphone-cog",
   undetermined: "bell-plus-outline",
   subscriptions: "toggle-switch-off-outline",
+  vmaOff: "toggle-switch-off-outline",
+  weatherOff: "toggle-switch-off-outline",
   ...ICON_BY_FAILURE,
   municipality: "map-marker-question-outline",
   channel: "bell-cancel-outline",

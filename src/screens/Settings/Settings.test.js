@@ -52,6 +52,14 @@ describe("permission", () => {
     expect(screen.getByText("Notiser är avstängda")).toBeVisible();
   });
 
+  test("Home's reminder shows when the VMA channel is blocked", async () => {
+    services.notifications.blockedChannelIds = ["vma"];
+
+    await renderApp(services);
+
+    expect(screen.getByText("Notiser om VMA är blockerade")).toBeVisible();
+  });
+
   test("a denial disables the toggles and offers the system settings", async () => {
     services.notifications.permissionState = "denied";
     await openSettings();
@@ -182,6 +190,16 @@ describe("Settings", () => {
 
 describe("Home's row for an additional municipality", () => {
   const getRow = () => screen.getByTestId("home-municipality-row");
+
+  test("is hidden while that municipality is the active one", async () => {
+    await renderApp(services, {
+      ...WATCHING_NACKA,
+      municipalityMode: "fixed",
+      fixedMunicipalityCode: NACKA,
+    });
+
+    expect(screen.queryByTestId("home-municipality-row")).toBeNull();
+  });
 
   test("leads to its warning", async () => {
     const vma = createVma({ areas: [NACKA] });
