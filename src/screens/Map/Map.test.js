@@ -87,6 +87,23 @@ describe("areas and pins", () => {
     expect(getSvgMapProps().overlays.areas).toEqual([]);
   });
 
+  test("the list of overlapping warnings closes when they end, and stays closed", async () => {
+    const warnings = ["smhi:1:1", "smhi:2:1"].map((incidentId) =>
+      createAreaWarning({ incidentId }),
+    );
+    services.relay.setItems("weather", warnings);
+    await openMap(services);
+    await tapMap(INLAND_POINT);
+    expect(screen.getByTestId("map-list-sheet")).toBeVisible();
+
+    for (const items of [[], warnings]) {
+      services.relay.setItems("weather", items);
+      await advanceTime(5 * MINUTE_MS);
+
+      expect(screen.queryByTestId("map-list-sheet")).toBeNull();
+    }
+  });
+
   test("the list holds what is in view and nothing else", async () => {
     services.relay.setItems("weather", [createAreaWarning()]);
     services.relay.setItems(

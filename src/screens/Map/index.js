@@ -102,15 +102,20 @@ export default function MapScreen() {
       data.selectedMember && (
         <MemberSheet member={data.selectedMember} {...sheetProps} />
       ),
-    areas: ({ items }) => (
-      <MemberListSheet
-        title={t("map.areasTitle")}
-        members={areaItemsInView.filter(({ incidentId }) =>
-          items.some((item) => item.incidentId === incidentId),
-        )}
-        {...listProps}
-      />
-    ),
+    areas: ({ items }) => {
+      const members = areaItemsInView.filter(({ incidentId }) =>
+        items.some((item) => item.incidentId === incidentId),
+      );
+      return (
+        members.length > 0 && (
+          <MemberListSheet
+            title={t("map.areasTitle")}
+            members={members}
+            {...listProps}
+          />
+        )
+      );
+    },
     cluster: ({ members }) => (
       <MemberListSheet
         title={t("map.clusterTitle", { count: members.length })}
@@ -143,6 +148,8 @@ export default function MapScreen() {
     ),
   };
   const sheetElement = sheet && sheetRenderers[sheet.type](sheet);
+  // The sheet's items have ended. It must not reopen at the next selection.
+  if (sheet && !sheetElement) closeSheet();
 
   const actions = (
     <HeaderActions>
