@@ -18,11 +18,15 @@ export function capitalizeFirst(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Formats a "YYYY-MM-DD" date as "8 jan", with the year if it is not the current one. */
-export function formatCalendarDate(date, now, t) {
+function isInCurrentYear(date, now) {
+  return date.slice(0, 4) === getStockholmDate(now).slice(0, 4);
+}
+
+/** Formats a "YYYY-MM-DD" date as "8 jan", with the year if `hasYear` or if it is not the current one. */
+export function formatCalendarDate(date, now, t, { hasYear } = {}) {
   const [year, month, day] = date.split("-").map(Number);
-  const isCurrentYear = getStockholmDate(now).startsWith(String(year));
-  return t(isCurrentYear ? "common.time.date" : "common.time.dateWithYear", {
+  const isYearShown = hasYear || !isInCurrentYear(date, now);
+  return t(isYearShown ? "common.time.dateWithYear" : "common.time.date", {
     day,
     month: t(`common.time.months.${month - 1}`),
     year,
@@ -30,20 +34,20 @@ export function formatCalendarDate(date, now, t) {
 }
 
 /** Formats a "YYYY-MM-DD" date as "i dag", "i går", "i morgon" or "8 jan". */
-export function formatDay(date, now, t) {
+export function formatDay(date, now, t, options) {
   const today = getStockholmDate(now);
   const relativeDay = Object.keys(RELATIVE_DAY_OFFSETS).find(
     (key) => addDays(today, RELATIVE_DAY_OFFSETS[key]) === date,
   );
   return relativeDay
     ? t(`common.time.${relativeDay}`)
-    : formatCalendarDate(date, now, t);
+    : formatCalendarDate(date, now, t, options);
 }
 
 /** Formats an ISO string or epoch milliseconds as "i dag 14:32", in Europe/Stockholm. */
-export function formatDayAndTime(time, now, t) {
+export function formatDayAndTime(time, now, t, options) {
   const timestamp = new Date(time).getTime();
-  return `${formatDay(getStockholmDate(timestamp), now, t)} ${getStockholmTime(timestamp)}`;
+  return `${formatDay(getStockholmDate(timestamp), now, t, options)} ${getStockholmTime(timestamp)}`;
 }
 
 /** As formatDayAndTime, but only "14:32" for a time today. */
@@ -58,8 +62,12 @@ export function formatTime(time, now, t) {
 export function formatValidity({ kind, validFrom, validTo }, now, t) {
   if (KINDS_WITHOUT_VALIDITY.includes(kind)) return null;
   if (validFrom === null && validTo === null) return null;
-  const from = validFrom && formatDayAndTime(validFrom, now, t);
-  const to = validTo && formatDayAndTime(validTo, now, t);
+  // If only one end had its year, the other would be read as in the same year.
+  const hasYear = [validFrom, validTo].some(
+    (time) => time && !isInCurrentYear(getStockholmDate(Date.parse(time)), now),
+  );
+  const from = validFrom && formatDayAndTime(validFrom, now, t, { hasYear });
+  const to = validTo && formatDayAndTime(validTo, now, t, { hasYear });
   if (from && to) {
     const endsAt = Date.parse(validTo);
     const isOneDay =

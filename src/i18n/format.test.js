@@ -31,6 +31,17 @@ test("formatValidity names an open end", () => {
   );
 });
 
+test("formatValidity gives both ends a year if they differ in it", () => {
+  const item = {
+    validFrom: "2026-06-13T10:00:00Z",
+    validTo: "2027-07-28T10:00:00Z",
+  };
+
+  expect(formatValidity(item, NOW, t)).toBe(
+    "13 juni 2026 12:00 – 28 juli 2027 12:00",
+  );
+});
+
 test.each(["vma", "burnBan"])("formatValidity gives a %s no end", (kind) => {
   const item = { kind, validFrom: null, validTo: "2027-01-14T01:00:00Z" };
 

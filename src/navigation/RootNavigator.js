@@ -86,6 +86,8 @@ export default function RootNavigator() {
           headerShown: false,
           cardStyle: [styles.card, sideInsets],
           animation: isMotionReduced ? "none" : "default",
+          // A detached screen can get display: none, where FlashList measures 0 dp rows and mounts all of them.
+          detachPreviousScreen: false,
         }}
       >
         {Object.entries(isOnboarded ? SCREENS : { Onboarding }).map(

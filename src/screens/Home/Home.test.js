@@ -1,6 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@vardkase/domain/time.js";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { createFakeServices } from "../../../dev/services/createFakeServices";
 import {
   createVma,
@@ -264,4 +264,17 @@ test("a link to an item closes the open picker", async () => {
       includeHiddenElements: true,
     }),
   ).toBeNull();
+});
+
+test("a covered screen keeps its layout, which a virtualised list needs", async () => {
+  await renderApp(services);
+
+  await pressControl("Inställningar");
+
+  const home = screen.getByTestId("home-screen", {
+    includeHiddenElements: true,
+  });
+  for (let element = home; element; element = element.parent) {
+    expect(StyleSheet.flatten(element.props.style)?.display).not.toBe("none");
+  }
 });
