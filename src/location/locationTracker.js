@@ -10,6 +10,9 @@ export function createLocationTracker({ services, stores }) {
   let stopWatching = null;
   let preciseWatchCount = 0;
 
+  const hasCurrentPosition = () =>
+    ["found", "outside"].includes(stores.location.getState().status);
+
   // Without this, losing the position would silently end warnings for the last municipality.
   function retainMunicipality() {
     const { municipalityCode } = stores.location.getState();
@@ -63,8 +66,9 @@ export function createLocationTracker({ services, stores }) {
     } else if (!(await services.location.isEnabled())) {
       stores.location.setState({ status: "off" });
     } else {
-      stores.location.setState({ status: "locating" });
       setWatching(stores.device.getState().isForeground);
+      if (preciseWatchCount > 0 && hasCurrentPosition()) return;
+      stores.location.setState({ status: "locating" });
       setPosition(
         await runWithTimeout(
           () => services.location.getPosition(),
@@ -84,7 +88,7 @@ export function createLocationTracker({ services, stores }) {
       );
     } catch {
       // The watcher may have delivered a position in the meantime.
-      if (!["found", "outside"].includes(stores.location.getState().status)) {
+      if (!hasCurrentPosition()) {
         stores.location.setState({ status: "timeout" });
       }
     }

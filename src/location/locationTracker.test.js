@@ -67,3 +67,15 @@ test("a lost position falls back to the last municipality, not to an earlier one
 
   expect(getActiveCode(await startRuntime(services))).toBe(SUNDSVALL);
 });
+
+test("no coarse position is requested while the position is followed precisely", async () => {
+  const services = createFakeServices();
+  const runtime = await startRuntime(services);
+  const getPosition = jest.spyOn(services.location, "getPosition");
+  runtime.location.followPrecisely();
+
+  await runAction(() => services.appState.setForeground(false));
+  await runAction(() => services.appState.setForeground(true));
+
+  expect(getPosition).not.toHaveBeenCalled();
+});

@@ -1,6 +1,8 @@
+import { useIsFocused } from "@react-navigation/native";
 import { Pressable, StyleSheet, View } from "react-native";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
+import { useLiveRegion } from "~/hooks/useLiveRegion";
 import { useTheme } from "~/theme";
 import { FLOATING_STYLE } from "./floatingStyle";
 
@@ -17,6 +19,8 @@ export default function Pill({
   onPress,
 }) {
   const { colors } = useTheme();
+  const isFocused = useIsFocused();
+  useLiveRegion(isFocused && !onPress && label);
   const content = (
     <View
       style={[styles.pill, { backgroundColor: colors[fill] ?? fill }]}
