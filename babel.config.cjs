@@ -1,11 +1,10 @@
-const path = require("node:path");
-
 module.exports = (api) => {
   api.cache(true);
   return {
     presets: ["babel-preset-expo"],
     plugins: [
-      ["module-resolver", { alias: { "~": path.join(__dirname, "src") } }],
+      // An absolute alias would enter Metro's cache, which all checkouts on a machine share.
+      ["module-resolver", { cwd: __dirname, alias: { "~": "./src" } }],
     ],
   };
 };

@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 // Packages that ship only ES modules or Flow, which Jest has to transform.
 const TRANSFORMED_PACKAGES = [
   "(jest-)?react-native",
@@ -38,6 +40,8 @@ function createProject(platform) {
 
 export default {
   projects: ["ios", "android"].map(createProject),
+  // The default leaves one core idle, which on two cores is half.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // The first test of a file also pays for a cold transform cache.
   testTimeout: 120_000,
 };
