@@ -53,12 +53,7 @@ describe("datasets", () => {
     const response = await fetchNews({ "if-none-match": headers.get("etag") });
 
     assert.equal(response.status, 304);
-    for (const name of [
-      "etag",
-      "x-fetched-at",
-      "x-changed-at",
-      "x-uncompressed-length",
-    ]) {
+    for (const name of ["etag", "x-fetched-at", "x-changed-at"]) {
       assert.ok(headers.has(name), name);
       assert.equal(response.headers.get(name), headers.get(name));
     }
@@ -87,7 +82,7 @@ describe("datasets", () => {
     const preflight = await fetch(`${relay.url}/v1/datasets/news`, {
       method: "OPTIONS",
     });
-    const { headers } = await fetchNews();
+    const { headers } = await fetchNews({ origin: "http://localhost:8081" });
 
     assert.equal(preflight.status, 204);
     assert.equal(preflight.headers.get("access-control-allow-origin"), "*");

@@ -1,20 +1,21 @@
 import { formatChangedAt, formatFetchedAt } from "../datasets/record.js";
 import { createEncodingSelector } from "./compression.js";
-import { COMMON_HEADERS, JSON_CONTENT_TYPE } from "./replies.js";
+import { CACHE_HEADERS, CORS_HEADERS, JSON_CONTENT_TYPE } from "./replies.js";
 
 const selectEncoding = createEncodingSelector(["br", "gzip"]);
+
+const CORS_HEADER_MAP = new Map(Object.entries(CORS_HEADERS));
 
 function createHeaders(record) {
   const fetchedAt = formatFetchedAt(record);
   return {
-    ...COMMON_HEADERS,
+    ...CACHE_HEADERS,
     // Weak, because every content encoding shares it.
     etag: `W/"${record.payload.hash}"`,
-    vary: "accept-encoding",
+    vary: "accept-encoding, origin",
     ...(fetchedAt && { "x-fetched-at": fetchedAt }),
     "x-changed-at": formatChangedAt(record),
     "x-source-status": record.status,
-    "x-uncompressed-length": String(record.payload.byteLength),
   };
 }
 
@@ -33,6 +34,7 @@ function prepareReplies(record) {
       headers: toHeaderList({
         ...headers,
         "content-type": JSON_CONTENT_TYPE,
+        "x-uncompressed-length": String(record.payload.byteLength),
         "content-length": String(body.length),
         ...(encoding !== "identity" && { "content-encoding": encoding }),
       }),
@@ -63,6 +65,8 @@ export function createDatasetResponder(dataset) {
     if (dataset.hasClockSkew) {
       response.setHeader("date", new Date(dataset.getNow()).toUTCString());
     }
+    // Each header costs time, and a phone sends no Origin.
+    if (request.headers.origin) response.setHeaders(CORS_HEADER_MAP);
     if (request.headers["if-none-match"]?.includes(replies.hash)) {
       response.writeHead(304, replies.notModifiedHeaders).end();
     } else {

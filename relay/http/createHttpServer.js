@@ -3,7 +3,7 @@ import { SECOND_MS } from "@vardkase/domain/time.js";
 import Fastify from "fastify";
 import { createDatasetResponder } from "./createDatasetResponder.js";
 import { addDatasetRoutes, getDatasetPath } from "./datasetRoutes.js";
-import { COMMON_HEADERS, sendNotFound } from "./replies.js";
+import { CACHE_HEADERS, CORS_HEADERS, sendNotFound } from "./replies.js";
 import { addStatusRoutes } from "./statusRoutes.js";
 import { addTopicRoutes } from "./topicRoutes.js";
 
@@ -57,7 +57,7 @@ export function createHttpServer({
   });
 
   app.addHook("onSend", (request, reply, payload, done) => {
-    reply.headers(COMMON_HEADERS);
+    reply.headers(CACHE_HEADERS).headers(CORS_HEADERS);
     done();
   });
   app.addHook("preClose", (done) => {

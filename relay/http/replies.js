@@ -1,8 +1,10 @@
 export const JSON_CONTENT_TYPE = "application/json; charset=utf-8";
 
-/** On every reply. The data is public, and phones keep a cache of their own. */
-export const COMMON_HEADERS = {
-  "cache-control": "no-store",
+/** Phones keep a cache of their own. */
+export const CACHE_HEADERS = { "cache-control": "no-store" };
+
+/** The data is public. */
+export const CORS_HEADERS = {
   "access-control-allow-origin": "*",
   "access-control-expose-headers": "*",
 };
