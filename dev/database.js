@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from "node:fs";
+import { setTimeout as sleep } from "node:timers/promises";
 import { parseEnv } from "node:util";
 import pg from "pg";
 import { CHANGE_CHANNEL } from "../relay/database/store.js";
@@ -6,6 +7,8 @@ import { CHANGE_CHANNEL } from "../relay/database/store.js";
 const DEFAULT_DATABASE_URL =
   "postgres://vardkase:vardkase@127.0.0.1:5432/vardkase";
 const ENV_FILE = new URL("../.env", import.meta.url);
+const DROP_ATTEMPT_COUNT = 50;
+const DROP_RETRY_DELAY_MS = 200;
 const CONNECTION_TIMEOUT_MS = 4000;
 
 const UNDEFINED_DATABASE = "3D000";
@@ -88,11 +91,22 @@ export async function ensureDatabase(databaseUrl) {
   }
 }
 
-export async function dropDatabase(databaseUrl) {
-  await queryDatabase(
-    replaceDatabaseName(databaseUrl, "postgres"),
-    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
-  );
+export async function dropDatabase(
+  databaseUrl,
+  attemptCount = DROP_ATTEMPT_COUNT,
+) {
+  try {
+    await queryDatabase(
+      replaceDatabaseName(databaseUrl, "postgres"),
+      `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
+    );
+  } catch (error) {
+    // FORCE may not terminate another role's process, such as a short-lived autovacuum worker.
+    if (error.code !== INSUFFICIENT_PRIVILEGE || attemptCount === 1)
+      throw error;
+    await sleep(DROP_RETRY_DELAY_MS);
+    await dropDatabase(databaseUrl, attemptCount - 1);
+  }
 }
 
 /** Makes the relays on `databaseUrl` poll `datasetNames`, or every dataset, without waiting for the interval. */
