@@ -13,7 +13,7 @@ export async function startTcpProxy(targetUrl) {
   const byteCounts = { sent: 0, received: 0 };
   let mode = "forward";
 
-  function forward(source, destination, direction) {
+  function forwardData(source, destination, direction) {
     sockets.add(source);
     source.on("data", (chunk) => {
       byteCounts[direction] += chunk.length;
@@ -37,8 +37,8 @@ export async function startTcpProxy(targetUrl) {
       port: target.port || DEFAULT_PORTS[target.protocol],
       noDelay: true,
     });
-    forward(client, upstream, "sent");
-    forward(upstream, client, "received");
+    forwardData(client, upstream, "sent");
+    forwardData(upstream, client, "received");
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
 

@@ -33,7 +33,7 @@ function createTextWriter() {
   let separator = "";
   let prefix = "";
 
-  function separate(nextSeparator) {
+  function addSeparator(nextSeparator) {
     if (separators.indexOf(nextSeparator) > separators.indexOf(separator)) {
       separator = nextSeparator;
     }
@@ -41,7 +41,7 @@ function createTextWriter() {
 
   function write(chunk) {
     chunk.split(/[ \t\r\n]+/).forEach((word, index) => {
-      if (index > 0) separate(" ");
+      if (index > 0) addSeparator(" ");
       // Editors pad with paragraphs that hold only a no-break space.
       const isPadding = word.trim() === "" && separator.startsWith("\n");
       if (word === "" || isPadding) return;
@@ -52,9 +52,9 @@ function createTextWriter() {
   }
 
   return {
-    separate,
+    addSeparator,
     write,
-    breakLine: () => separate(separator === "\n" ? "\n\n" : "\n"),
+    breakLine: () => addSeparator(separator === "\n" ? "\n\n" : "\n"),
     setPrefix: (value) => (prefix = value),
     getText: () => text.trim(),
   };
@@ -68,9 +68,9 @@ function parseHtml(html, baseUrl) {
   let hiddenDepth = 0;
 
   function separateElement(name) {
-    if (PARAGRAPH_TAG_PATTERN.test(name)) writer.separate("\n\n");
-    if (LINE_TAG_PATTERN.test(name)) writer.separate("\n");
-    if (CELL_TAG_PATTERN.test(name)) writer.separate(" ");
+    if (PARAGRAPH_TAG_PATTERN.test(name)) writer.addSeparator("\n\n");
+    if (LINE_TAG_PATTERN.test(name)) writer.addSeparator("\n");
+    if (CELL_TAG_PATTERN.test(name)) writer.addSeparator(" ");
   }
 
   new Parser({
